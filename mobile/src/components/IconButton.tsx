@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { themedStyles, type Tone } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  icon: IconName;
+  tone?: Tone;
+  /** `bare` has no disc, for use on cards and brand fills. */
+  kind?: 'raised' | 'wash' | 'bare';
+}
+
+export function IconButton({ icon, tone, kind = 'raised', style, ...rest }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...rest} style={[styles.bare, styles[kind], style]}>
+      <Icon name={icon} tone={tone ?? (kind === 'wash' ? 'actionInk' : 'ink')} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colours, lift, radius }) => ({
+  bare: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  raised: { backgroundColor: colours.panel, ...lift.card },
+  wash: { backgroundColor: colours.actionWash },
+}));

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { themedStyles, useTheme, type Tone, type TypeVariant } from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TypeVariant;
+  tone?: Tone;
+  centred?: boolean;
+  /** Makes this a heading for screen readers. A screen has one of level 1. */
+  heading?: 1 | 2 | 3;
+}
+
+/** Display sizes grow less than body text, as the platforms' own do, so that words stay whole. */
+const GROWTH_LIMIT: Partial<Record<TypeVariant, number>> = { figure: 1.4, title: 1.5 };
+
+export function Text({
+  variant = 'reading',
+  tone = 'ink',
+  centred,
+  heading,
+  style,
+  ...rest
+}: TextProps): ReactNode {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={GROWTH_LIMIT[variant]}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...(variant === 'naskh' && ARABIC)}
+      {...rest}
+      style={[styles[variant], { color: colours[tone] }, centred && styles.centred, style]}
+    />
+  );
+}
+
+/** Tells screen readers, on a phone and on the web, to use an Arabic voice. */
+export const ARABIC = { accessibilityLanguage: 'ar', lang: 'ar' };
+
+const useStyles = themedStyles(({ type }) => ({ ...type, centred: { textAlign: 'center' } }));
