@@ -39,9 +39,12 @@ function leaf(root: Point, degrees: number, length: number): string {
 function half(side: 1 | -1): string {
   const point = (out: number, y: number): Point => [50 + side * out, y];
   const p = (out: number, y: number): string => at(point(out, y));
-  const page = `M${p(1.2, 70)}C${p(7, 64)} ${p(16, 62)} ${p(25, 63.5)}L${p(25, 70.5)}C${p(16, 69)} ${p(7, 71)} ${p(1.2, 77)}Z`;
-  return page + leaf(point(1.6, 62), side * 60, 23) + leaf(point(1.6, 49), side * 50, 22);
+  const page = (top: number, foot: number): string =>
+    `M${p(1.2, top + 6.5)}C${p(7, top + 0.5)} ${p(16, top - 1.5)} ${p(25, top)}` +
+    `L${p(25, foot)}C${p(16, foot - 1.5)} ${p(7, foot + 0.5)} ${p(1.2, foot + 6.5)}Z`;
+  const leaves = leaf(point(1.6, 60.5), side * 58, 23) + leaf(point(1.6, 47.5), side * 50, 22);
+  return leaves + page(64.5, 70) + page(72, 74.2);
 }
 
 /** The star, pierced by a sapling that grows from an open book. Fill it even-odd. */
-export const EMBLEM = STAR + leaf([50, 41], 0, 22) + half(1) + half(-1);
+export const EMBLEM = STAR + leaf([50, 39], 0, 22) + half(1) + half(-1);
