@@ -10,13 +10,14 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 
-const FILES = ['structure', 'surahs', 'verses'] as const;
+const FILES = ['structure', 'surahs', 'verses', 'spellings', 'similar', 'roles'] as const;
+export type DataFile = (typeof FILES)[number];
 
 const core = join(import.meta.dirname, '..');
 const dataPath = (name: string): string => join(core, 'data', name);
 
 function fingerprint(): string {
-  const sources = ['scripts', 'src/quran']
+  const sources = ['scripts', 'src/quran', 'src/lesson']
     .flatMap(folder => readdirSync(join(core, folder), { recursive: true, withFileTypes: true }))
     .filter(entry => entry.isFile() && !entry.name.endsWith('.test.ts'))
     .map(entry => join(entry.parentPath, entry.name));

@@ -1,6 +1,7 @@
 // Latin readings in the recitation of Hafs: of a word alone, and of a verse as it is recited.
+import { rewrite, type Rule } from '../../src/quran/rewrite';
 import { splitVerse } from '../../src/quran/words';
-import { inLatin, lettersOf, rewrite, soundsOf, type Rule } from './sounds';
+import { inLatin, lettersOf, soundsOf } from './sounds';
 
 // prettier-ignore
 const LETTER_NAMES: Record<string, string> = {

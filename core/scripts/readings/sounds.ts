@@ -7,11 +7,7 @@
 //
 // A consonant with neither a vowel nor a sukun is "bare": the mushaf's sign that it merges with
 // or hides in the next one.
-
-export type Rule = readonly [pattern: RegExp, replacement: string];
-
-export const rewrite = (text: string, rules: readonly Rule[]): string =>
-  rules.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+import { rewrite, type Rule } from '../../src/quran/rewrite';
 
 // prettier-ignore
 const SYMBOLS: Record<string, string> = {
@@ -48,6 +44,8 @@ function symbolOf(character: string): string {
 const SPELLING: Rule[] = [
   [/.×/g, ''],
   [/^(.)~/, '$1'], // an opening shadda belongs to the word before
+  [/^l°/, 'Wl°'], // 26:176 and 38:13 leave the article's alef out
+  [/ḥ°yi$/, 'ḥ°yī'], // yuḥyī loses its small ya before a joining alef
   [/ṣS/, 's'], // 2:245, 7:69
   [/ēyD/, 'ē'], // 11:41
   [/AE/, 'ʾa'], // 41:44

@@ -1,4 +1,13 @@
+export {
+  differingWords,
+  findMixUp,
+  lookAlikeWords,
+  similarVerses,
+  type WordRef,
+} from './lookAlikes';
+export { searchJuz, searchSurahs } from './search';
 export { getSurah, type Surah } from './surahs';
+export { acceptsTyped, typedProblem } from './typed';
 export {
   basmalaOf,
   getVerse,

@@ -1,5 +1,5 @@
 // How the Quran is divided. The server imports this file, so it loads no verse text.
-import structure from '../../data/structure.json';
+import structure from '../../data/structure.json' with { type: 'json' };
 
 export interface VerseRef {
   surah: number;

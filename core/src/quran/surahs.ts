@@ -1,4 +1,4 @@
-import names from '../../data/surahs.json';
+import names from '../../data/surahs.json' with { type: 'json' };
 import { verseCount } from './structure';
 
 export interface Surah {

@@ -1,4 +1,4 @@
-import text from '../../data/verses.json';
+import text from '../../data/verses.json' with { type: 'json' };
 import { juzOf, verseId, type VerseRef } from './structure';
 import { splitVerse, type WordSigns } from './words';
 

@@ -29,11 +29,16 @@ export function splitVerse(arabic: string): { words: string[]; signs: WordSigns[
 
 const OPENING_SHADDA = /^(.)\u0651/;
 const RECITATION_MARKS = /[\u0640\u0652\u0653\u06D6-\u06ED]/g;
+// عَلَىٰ is written عَلَى before a joining alef.
+const CLOSING_DAGGER_ALEF = /\u0670$/;
 
 /**
  * A word without the marks that its neighbours give it in recitation, so that مِن, مِنْ and مِّنۢ
  * compare equal while every vowel still counts. For comparing only, never for display.
  */
 export function heardAs(word: string): string {
-  return word.replace(OPENING_SHADDA, '$1').replace(RECITATION_MARKS, '');
+  return word
+    .replace(OPENING_SHADDA, '$1')
+    .replace(RECITATION_MARKS, '')
+    .replace(CLOSING_DAGGER_ALEF, '');
 }
