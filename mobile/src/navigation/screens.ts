@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { HomeScreen } from '../screens/home/HomeScreen';
 import type { StackProps, StackRoutes, TabProps, TabRoutes } from './types';
 
 type StackScreens = {
@@ -8,4 +9,6 @@ type TabScreens = { [Route in keyof TabRoutes]?: ComponentType<TabProps<Route>> 
 
 export const stackScreens: StackScreens = {};
 
-export const tabScreens: TabScreens = {};
+export const tabScreens: TabScreens = {
+  Home: HomeScreen,
+};

@@ -24,6 +24,8 @@ const CHARACTERS_A_CALL = 200_000;
 export interface SyncState {
   /** `waiting`: the last try failed and another is planned. */
   status: 'idle' | 'syncing' | 'waiting';
+  /** The last finished try failed. Unlike `status`, this holds steady through the retries. */
+  failing: boolean;
   /** Uploads all unsent work and fetches what changed. It never rejects. */
   run(): Promise<void>;
   stop(): void;
@@ -100,6 +102,7 @@ export function createSyncStore(
 
   return createStore<SyncState>((set, get) => ({
     status: 'idle',
+    failing: false,
 
     run: oneAtATime(async () => {
       if (!signedIn()) return;
@@ -114,14 +117,14 @@ export function createSyncStore(
         // The spread keeps phones that lost the server together from returning together.
         const wait = Math.min(LONGEST_RETRY, FIRST_RETRY * 2 ** failures++);
         retry = setTimeout(get().run, wait * (1 - Math.random() / 4));
-        set({ status: 'waiting' });
+        set({ status: 'waiting', failing: true });
       }
     }),
 
     stop() {
       clearTimeout(retry);
       failures = 0;
-      set({ status: 'idle' });
+      set({ status: 'idle', failing: false });
     },
   }));
 }
