@@ -16,6 +16,7 @@ export type {
 } from './community';
 export { checkSession, session as sessionSchema } from './session';
 export type { SessionResult } from './sync';
+export { admitSessions, checkUpload, type CheckedUpload } from './uploads';
 
 export interface RouteSchemas {
   summary: string;
