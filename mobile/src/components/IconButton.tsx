@@ -12,9 +12,13 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function IconButton({ icon, tone, kind = 'raised', style, ...rest }: Props): ReactNode {
   const styles = useStyles();
+  const usual = kind === 'wash' ? 'actionInk' : 'ink';
   return (
-    <Touchable {...rest} style={[styles.bare, styles[kind], style]}>
-      <Icon name={icon} tone={tone ?? (kind === 'wash' ? 'actionInk' : 'ink')} />
+    <Touchable
+      {...rest}
+      style={[styles.bare, styles[kind], rest.disabled && styles.disabled, style]}
+    >
+      <Icon name={icon} tone={tone ?? (rest.disabled ? 'inkSoft' : usual)} />
     </Touchable>
   );
 }
@@ -23,4 +27,5 @@ const useStyles = themedStyles(({ colours, lift, radius }) => ({
   bare: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   raised: { backgroundColor: colours.panel, ...lift.card },
   wash: { backgroundColor: colours.actionWash },
+  disabled: { backgroundColor: colours.well },
 }));

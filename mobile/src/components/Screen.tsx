@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useTheme } from '../theme';
 import { BrandBackdrop } from './BrandBackdrop';
 import { Column } from './Layout';
@@ -48,6 +48,7 @@ export function Screen({
   const { colours } = useTheme();
   const scrolling = useScrollProps();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const safe = {
     paddingTop: insets.top,
@@ -58,7 +59,11 @@ export function Screen({
   return (
     <View role="main" style={[styles.fill, { backgroundColor: colours[ground] }]}>
       {ground !== 'canvas' && <BrandBackdrop ground={ground} />}
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, safe]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={frame.y}
+        style={[styles.fill, safe]}
+      >
         {header && <Column style={styles.header}>{header}</Column>}
         {scroll ? (
           <ScrollView

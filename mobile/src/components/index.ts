@@ -27,3 +27,4 @@ export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { QuranWord, VerseWords, type Tint } from './VerseWords';
+export { useDraft, type Draft } from './useDraft';

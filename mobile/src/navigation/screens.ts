@@ -1,5 +1,11 @@
 import type { ComponentType } from 'react';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { SignInScreen } from '../screens/welcome/SignInScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/premium/PaywallScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { CreditsScreen } from '../screens/settings/CreditsScreen';
 import type { StackProps, StackRoutes, TabProps, TabRoutes } from './types';
 
 type StackScreens = {
@@ -7,7 +13,14 @@ type StackScreens = {
 };
 type TabScreens = { [Route in keyof TabRoutes]?: ComponentType<TabProps<Route>> };
 
-export const stackScreens: StackScreens = {};
+export const stackScreens: StackScreens = {
+  Welcome: WelcomeScreen,
+  SignIn: SignInScreen,
+  Onboarding: OnboardingScreen,
+  Paywall: PaywallScreen,
+  Settings: SettingsScreen,
+  Credits: CreditsScreen,
+};
 
 export const tabScreens: TabScreens = {
   Home: HomeScreen,

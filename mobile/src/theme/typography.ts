@@ -22,6 +22,7 @@ export const type = {
   reading: face('Nunito_400Regular', 16, 24),
   note: face('Nunito_400Regular', 13, 18),
   tag: face('Nunito_700Bold', 13, 18),
+  tab: face('Nunito_700Bold', 11, 16),
   naskh: face('NotoNaskhArabic_400Regular', 22, 40),
 } satisfies Record<string, TextStyle>;
 

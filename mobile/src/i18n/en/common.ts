@@ -37,6 +37,13 @@ export const common = {
     title: 'Something went wrong',
     body: 'This screen could not be shown. The answers you have given are kept.',
   },
+  storage: {
+    unreadableTitle: 'Your saved data would not open',
+    unreadable: 'Nothing has been erased. If trying again does not help, restart your phone.',
+    unsaved: 'Could not save on this phone. Free some space, then try again.',
+    damaged:
+      'Some saved data could not be read. Your progress is being restored from your account.',
+  },
   input: {
     email: 'Enter an email address, like name@example.com.',
     signInCode: 'Enter the {{signInCode}} digits from the email.',

@@ -1,1 +1,21 @@
-export const premium = {} as const;
+export const premium = {
+  name: 'Ayah Grove Premium',
+  title: 'Learn without limits',
+  limitReached: "You have used today's {{count}} free lessons. More open tomorrow.",
+  lessons: {
+    title: 'Unlimited lessons',
+    detail: 'Go past {{count}} a day, whenever you have time',
+  },
+  history: {
+    title: 'Full Insights history',
+    detail: 'See every mistake, beyond the last {{count}} days',
+  },
+  alwaysFree: 'Revision and groups are always free.',
+  buy: 'Buy Premium',
+  restore: 'Restore purchase',
+  storeFailed: 'The store is unavailable, or it refused the purchase. Try again in a moment.',
+  noPrice: 'The store is unavailable right now, so there is no price to show.',
+  unconfirmed:
+    "You're offline, so the purchase is not confirmed yet. Restore it once you are connected.",
+  nothingToRestore: 'The store has no current purchase to restore.',
+} as const;
