@@ -4,8 +4,8 @@ import { bareLetters } from '../src/quran/letters';
 const KEPT = 5;
 /** A run that stands in more verses than this says nothing about any two of them. */
 const COMMON = 100;
-/** A look-alike shares this much weight, about three rare words in a row… */
-const LEAST_WEIGHT = 24;
+/** A look-alike shares this much weight, about that of two rare words in a row… */
+const LEAST_WEIGHT = 20;
 /** …or, between short verses, this much of both. */
 const LEAST_SHARE = 0.25;
 /** A long verse shares something with everything, so its weight counts a little against it. */

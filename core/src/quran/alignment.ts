@@ -28,9 +28,13 @@ export function placesLike(
 ): { index: number; fit: number }[] {
   const places = [];
   for (let index = 0; index < other.length; index++) {
-    const touches = other[index - 1] === own[at - 1] || other[index + 1] === own[at + 1];
+    const followsSame = other[index - 1] === own[at - 1];
+    const touches = followsSame || other[index + 1] === own[at + 1];
     if (!touches || other[index] === own[at]) continue;
-    const fit = sideFit(own, at, other, index, -1) + sideFit(own, at, other, index, 1);
+    // The other verse may have slipped a word in, and then go on as this one does.
+    const isExtra = followsSame && other[index + 1] === own[at];
+    const fit =
+      sideFit(own, at, other, index, -1) + sideFit(own, isExtra ? at - 1 : at, other, index, 1);
     if (fit >= LEAST_FIT) places.push({ index, fit });
   }
   return places;

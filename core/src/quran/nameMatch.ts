@@ -25,7 +25,7 @@ const SOUNDS: Rule[] = [
   [/ah$/, 'a'],
 ];
 
-const ARTICLE = /^(?:[aeu]l|[aeu](sh|dh|[tdrzsn])(?=\1)|ال)(?=.)/;
+const ARTICLE = /^(?:w?[aeu]l|w?[aeu](sh|dh|[tdrzsn])(?=\1)|ال)(?=.)/;
 
 /** A name with its article and, if it seems to have one, without. */
 export function formsOf(name: string): NameForm[] {

@@ -44,7 +44,8 @@ const JUZ_NAMES: Record<number, string[]> = {
 };
 
 // What people write before a name or number, in English, Arabic, Urdu and French.
-const SURAH_WORD = /^(s(u|oo|ou)r[ae][ht]?(e|ul?)?(-e)?|chapter|سور[ةهۃہت])(?![a-z\u0621-\u064A])/;
+const SURAH_WORD =
+  /^(s(u|oo|ou)r[ae][ht]?(e|ul?)?(-e)?|sur?$|chapter|سور[ةهۃہت])(?![a-z\u0621-\u064A])/;
 const JUZ_WORD = /^(ju[zs]+u?|(si)?parah?|part|(ال)?جزء?|پار[هہ])(?![a-z\u0621-\u064A])/;
 
 const upTo = (count: number): number[] => Array.from({ length: count }, (_, index) => index + 1);

@@ -17,7 +17,7 @@ export function splitVerse(arabic: string): { words: string[]; signs: WordSigns[
     if (token === HIZB_SIGN) {
       before = token;
     } else if (previous && SIGN.test(token)) {
-      previous.after = token;
+      previous.after = `${previous.after} ${token}`.trimStart(); // 36:52 has two in a row
     } else {
       words.push(token);
       signs.push({ before, after: '' });
