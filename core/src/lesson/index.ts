@@ -1,0 +1,14 @@
+export type { Outcome, RevisionTarget } from '../progress';
+export { lessonMinutes, revisionSeconds } from './estimates';
+export { moveGapAnswer, openGaps, startGapAnswer, type GapAnswer, type GapMove } from './gapAnswer';
+export { lessonAt, lessonsOf, versesOf, type Lesson } from './lessons';
+export type { Gap, GapQuestion, Phrase, Question, TileQuestion } from './question';
+export { lessonQuestions, nextQuestion, runShare, type Run } from './run';
+export {
+  moveTileAnswer,
+  phraseOf,
+  startTileAnswer,
+  tilesToGo,
+  type TileAnswer,
+  type TileMove,
+} from './tileAnswer';

@@ -1,0 +1,31 @@
+import type { Level } from '../progress';
+import { pausesAfter, type Verse } from '../quran';
+import { cheapestCut, type Span } from './spans';
+import { shapeOf } from './wordShape';
+
+const MOST_WORDS = 8;
+const IDEAL_WORDS: Record<Level, number> = { beginner: 5, intermediate: 6, maintaining: 7 };
+
+// Words that lean on the next one, so that a phrase ending on them would hang in the air.
+const PARTICLE =
+  /^[وف]?(?:فى|من|عن|على|إلى|مع|عند|بين|بعد|دون|غير|كل|بكل|حتى|إلا|لا|لم|لن|ما|بما|إن|أن|أو|أم|ثم|قد|لقد|لو|إذ|إذا|يأيها|ٱلذى|ٱلتى|ٱلذين)$/;
+const CLAUSE_START = /^(?:[وف]\u064E|ث\u064Fم\u0651|أ\u064Eو\u0652$|إ\u0650[نذ])/;
+
+/** How badly a cut after this word breaks the sense. */
+function costOfCut(verse: Verse, index: number): number {
+  const next = verse.words[index + 1];
+  if (next === undefined || pausesAfter(verse, index)) return 0;
+  if (PARTICLE.test(shapeOf(verse.words[index] ?? '').letters)) return 90;
+  return CLAUSE_START.test(next) ? 25 : 50;
+}
+
+/** Cuts a verse, from word `from` on, where a reciter would breathe. */
+export function phraseSpans(verse: Verse, from: number, level: Level): Span[] {
+  const cuts = verse.words.map((_, index) => costOfCut(verse, index));
+  return cheapestCut({ from, to: cuts.length - 1 }, MOST_WORDS, (first, last) => {
+    const loneWord = first === last ? 40 : 0;
+    const pausesInside = cuts.slice(first, last).filter(cost => cost === 0).length;
+    const offIdeal = (last - first + 1 - IDEAL_WORDS[level]) ** 2;
+    return (cuts[last] ?? 0) + offIdeal + loneWord + 15 * pausesInside;
+  });
+}

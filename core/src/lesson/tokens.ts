@@ -1,0 +1,31 @@
+import { getVerse, wordsOf } from '../quran';
+import { refOf } from '../quran/structure';
+import { shapeOf, type WordShape } from './wordShape';
+
+/** One word in one place in the Quran. */
+export interface Token {
+  /** The verse's id. */
+  verse: number;
+  index: number;
+  text: string;
+  role: 'opening' | 'middle' | 'ending';
+  shape: WordShape;
+}
+
+export function tokenAt(verse: number, index: number): Token {
+  const words = wordsOf(verse);
+  const text = words[index];
+  if (text === undefined) throw new RangeError(`Verse ${verse} has no word ${index}`);
+  const role = index === 0 ? 'opening' : index === words.length - 1 ? 'ending' : 'middle';
+  return { verse, index, text, role, shape: shapeOf(text) };
+}
+
+export const tokensOf = (verse: number): Token[] =>
+  wordsOf(verse).map((_, index) => tokenAt(verse, index));
+
+export const lettersOf = (token: Token): string => token.shape.letters;
+
+export function readingOf({ verse, index }: Token): string {
+  const { surah, ayah } = refOf(verse);
+  return getVerse(surah, ayah).readings[index] ?? '';
+}
