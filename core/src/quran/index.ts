@@ -12,6 +12,7 @@ export {
   basmalaOf,
   getVerse,
   pausesAfter,
+  readingOf,
   TANZIL_NOTICE,
   withSigns,
   wordsOf,

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { getSurah } from './surahs';
 import { ALL_VERSES, verseAt } from './test/verses';
-import { basmalaOf, getVerse, pausesAfter, TANZIL_NOTICE, withSigns } from './verses';
+import { basmalaOf, getVerse, pausesAfter, readingOf, TANZIL_NOTICE, withSigns } from './verses';
 import { heardAs } from './words';
 
 describe('the text', () => {
@@ -52,6 +52,14 @@ test('"do not stop" is no place to pause', () => {
 test('the basmala heads every surah but the first and the ninth', () => {
   expect([1, 9, 112].map(basmalaOf)).toEqual([undefined, undefined, verseAt('1:1')]);
   expect(verseAt('112:1').words).toHaveLength(4);
+});
+
+test('a word of the mushaf has a reading wherever it came from, and typed text has none', () => {
+  expect([verseAt('81:6').words[2]!, 'سجرت', ''].map(readingOf)).toEqual([
+    'sujjirat',
+    undefined,
+    undefined,
+  ]);
 });
 
 test('a surah has its names and length', () => {

@@ -53,6 +53,14 @@ export function wordsOf(id: number): string[] {
   return words;
 }
 
+/** The reading of a word written exactly as in the mushaf. Other text has none. */
+export function readingOf(word: string): string | undefined {
+  const id = text.arabic.findIndex(
+    (arabic, place) => arabic.includes(word) && wordsOf(place).includes(word),
+  );
+  return text.readings[id]?.split('|')[wordsOf(id).indexOf(word)];
+}
+
 /** A word with its signs. A verse's words, drawn like this, give back its text exactly. */
 export function withSigns({ words, signs }: Verse, wordIndex: number): string {
   const around = signs[wordIndex];

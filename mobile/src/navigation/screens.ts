@@ -6,6 +6,10 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { CreditsScreen } from '../screens/settings/CreditsScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { VerseInsightScreen } from '../screens/insights/VerseInsightScreen';
+import { LearnScreen } from '../screens/learn/LearnScreen';
+import { PathScreen } from '../screens/learn/PathScreen';
 import type { StackProps, StackRoutes, TabProps, TabRoutes } from './types';
 
 type StackScreens = {
@@ -17,6 +21,8 @@ export const stackScreens: StackScreens = {
   Welcome: WelcomeScreen,
   SignIn: SignInScreen,
   Onboarding: OnboardingScreen,
+  Path: PathScreen,
+  VerseInsight: VerseInsightScreen,
   Paywall: PaywallScreen,
   Settings: SettingsScreen,
   Credits: CreditsScreen,
@@ -24,4 +30,6 @@ export const stackScreens: StackScreens = {
 
 export const tabScreens: TabScreens = {
   Home: HomeScreen,
+  Learn: LearnScreen,
+  Insights: InsightsScreen,
 };

@@ -1,0 +1,93 @@
+import { scopeStanding, type Progress } from '@ayah-grove/core/progress';
+import { JUZ_COUNT } from '@ayah-grove/core/structure';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Pill, Row, Stack, Text } from '../../components';
+import { formatPercent } from '../../i18n';
+import { themedStyles } from '../../theme';
+
+const NUMBERED = [1, 10, 20, 30];
+
+/** A cell for each juz: its memorised share rises from the foot, and its weak share hangs from the top. */
+export const JuzStrip = memo(function JuzStrip({ progress }: { progress: Progress }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const cells = Array.from({ length: JUZ_COUNT }, (_, index) => ({
+    number: index + 1,
+    ...scopeStanding(progress, { type: 'juz', number: index + 1 }),
+  }));
+  const memorised = cells.reduce((sum, cell) => sum + cell.memorised, 0);
+  const weak = cells.reduce((sum, cell) => sum + cell.weak, 0);
+  const spoken = cells
+    .filter(cell => cell.memorised + cell.weak > 0)
+    .map(cell =>
+      t('insights.juz.spoken', { ...cell, percent: formatPercent(cell.memorised / cell.total) }),
+    );
+  return (
+    <Card>
+      <Text variant="button" heading={2}>
+        {t('insights.juz.title')}
+      </Text>
+      <Stack
+        gap="xs"
+        accessible
+        role="img"
+        aria-label={spoken.join(' ') || t('insights.juz.untouched')}
+      >
+        <View style={styles.strip}>
+          {cells.map(cell => (
+            <View key={cell.number} style={styles.cell}>
+              {(['memorised', 'weak'] as const).map(
+                state =>
+                  cell[state] > 0 && (
+                    <View
+                      key={state}
+                      style={[
+                        styles.share,
+                        styles[state],
+                        { height: `${(100 * cell[state]) / cell.total}%` },
+                      ]}
+                    />
+                  ),
+              )}
+            </View>
+          ))}
+        </View>
+        <Row justify="space-between">
+          {NUMBERED.map(number => (
+            <Text key={number} variant="note" tone="inkSoft">
+              {number}
+            </Text>
+          ))}
+        </Row>
+      </Stack>
+      <Row wrap gap="sm">
+        <Pill
+          icon="checkmark-circle"
+          kind={memorised > 0 ? 'action' : 'plain'}
+          text={t('insights.juz.memorised', { count: memorised })}
+        />
+        <Pill
+          icon="flag"
+          kind={weak > 0 ? 'slip' : 'plain'}
+          text={t('insights.juz.weak', { count: weak })}
+        />
+      </Row>
+    </Card>
+  );
+});
+
+const useStyles = themedStyles(({ colours, size, space }) => ({
+  strip: { flexDirection: 'row', gap: space.xs / 2, height: size.disc },
+  cell: { flex: 1, borderRadius: space.xs, backgroundColor: colours.well, overflow: 'hidden' },
+  // One verse in hundreds must still show.
+  share: { position: 'absolute', left: 0, right: 0, minHeight: size.barThin },
+  memorised: { bottom: 0, backgroundColor: colours.action },
+  weak: {
+    top: 0,
+    backgroundColor: colours.slip,
+    borderBottomWidth: size.outline,
+    borderColor: colours.panel,
+  },
+}));
