@@ -9,7 +9,7 @@ import { ApiError } from '../src/api/api';
 import { createInboxPush } from '../src/services/inboxPush';
 import { createStores } from '../src/store/stores';
 
-const never = () => new Promise<never>(() => undefined);
+const stopped = () => Promise.reject(new Error('The app is no longer running'));
 
 export const sizeOf = (disk: Map<string, string>) =>
   [...disk].reduce((sum, [key, value]) => sum + Buffer.byteLength(key + value), 0);
@@ -64,7 +64,7 @@ export class Phone {
       return read(key);
     };
     const writing = write => async (key, value?) => {
-      if ((life.over ||= this.writesLeft-- <= 0)) throw new Error('The app is no longer running');
+      if ((life.over ||= this.writesLeft-- <= 0)) return stopped();
       if (
         value &&
         this.capacity < Infinity &&
@@ -77,7 +77,7 @@ export class Phone {
     const granted = async () => 'granted' as const;
     this.stores = createStores({
       api: {
-        call: (name, request, token) => (life.over ? never() : this.send(name, request, token)),
+        call: (name, request, token) => (life.over ? stopped() : this.send(name, request, token)),
       },
       tokens: storedTokens(memoryStorage(this.keychain)),
       storage: {

@@ -40,6 +40,7 @@ export interface LearnerState extends LearnerView {
   resendRejected(): void;
   /** Moves `now` and `today` on, if a minute has turned. */
   refreshTime(): void;
+  dateAt(at: number): LocalDate;
 }
 
 export function createLearnerStore(
@@ -104,6 +105,8 @@ export function createLearnerStore(
         queue: [...queue, ...rejected.map(entry => entry.session)],
         rejected: [],
       })),
+
+    dateAt: at => clock.dateAt(at),
 
     refreshTime() {
       const time = timeOf(get().profile);

@@ -1,0 +1,50 @@
+import { nextQuestion } from '@ayah-grove/core/lesson';
+import { verseProgress } from '@ayah-grove/core/progress';
+import { expect, onTestFinished, test } from 'vitest';
+import { NOON } from '../../../core/test/study';
+import released from '../../test/fixtures/storage-v1.json' with { type: 'json' };
+import { Phone } from '../../test/phone';
+
+// The fixture is what version 1.0.0 wrote. It is never regenerated: a new format adds its own.
+test('what version 1.0.0 stored on a phone opens whole, with no network', async () => {
+  const phone = Object.assign(new Phone(undefined, { now: NOON }), {
+    network: 'down',
+    disk: new Map(Object.entries(released.disk)),
+    keychain: new Map(Object.entries(released.keychain)),
+  });
+  onTestFinished(() => phone.kill());
+  await phone.launch();
+
+  expect(phone.ledger.damaged).toBe(false);
+  expect(phone.stores.preferences.getState().preferences).toMatchObject({
+    theme: 'dark',
+    arabicSize: 'large',
+  });
+  expect(phone.learner).toMatchObject({
+    profile: { email: 'amina@example.org', dailyGoalMin: 20 },
+    premium: true,
+    unsent: 2,
+    rejected: [{ reason: 'Word index 4 is past the end of verse 1:1' }],
+    progress: {
+      totalXp: 180,
+      streak: { currentStreak: 1 },
+      days: [{ date: '2027-01-04', seconds: 675, lessons: 2 }],
+      plans: [{ scope: { number: 103 } }, { scope: { number: 112 } }],
+      mistakes: [
+        { surah: 103, ayah: 2, given: 'قَالَ' },
+        { surah: 112, ayah: 1, expected: 'قُلْ', type: 'fill_gap' },
+      ],
+    },
+  });
+  const verses = [103, 108, 112, 114].map(surah =>
+    verseProgress(phone.learner.progress, { surah, ayah: 1 }),
+  );
+  expect(verses).toMatchObject([
+    { state: 'learning' },
+    { state: 'memorised' },
+    { state: 'memorised', correctStreak: 3, wordMisses: [1] },
+    { state: 'memorised' },
+  ]);
+  phone.beginLesson(103);
+  expect(nextQuestion(phone.study.current.run)).toMatchObject({ surah: 103, ayah: 3 });
+});
