@@ -1,6 +1,7 @@
-// Renders the store icons and splash images from the emblem's SVG paths: `npm run icons`.
+// Renders the store icons and splash images from the emblem's SVG paths: `npm run icons -w mobile`.
 import { chromium } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
+import { launchOptions } from '../../e2e/support/chromium';
 import { EMBLEM, ORNAMENT_BOX, STAR } from '../src/theme/ornament';
 import { palettes } from '../src/theme/palette';
 
@@ -28,7 +29,7 @@ const IMAGES: Record<string, [side: number, drawing: string]> = {
   splash: [512, emblem(1, light.shine)],
 };
 
-const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+const browser = await chromium.launch(launchOptions());
 const page = await browser.newPage();
 for (const [name, [side, drawing]] of Object.entries(IMAGES)) {
   await page.setViewportSize({ width: side, height: side });

@@ -16,7 +16,7 @@ export function useChoiceStyle(chosen: boolean): ViewStyle {
 export function Tick({ chosen }: { chosen: boolean }): ReactNode {
   const styles = useStyles();
   if (!chosen) return <View style={styles.ring} />;
-  return <IconDisc name="checkmark" size="tick" fill="action" tone="onSolid" />;
+  return <IconDisc name="checkmark-sharp" size="tick" fill="action" tone="onSolid" />;
 }
 
 interface GroupProps {

@@ -1,9 +1,10 @@
 import { nameLength } from '@ayah-grove/core/input';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
+import { KeepInView } from './Scroller';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -51,9 +52,11 @@ export function Field({
   const styles = useStyles();
   const inputColours = useInputColours();
   const [focused, setFocused] = useState(false);
+  const whole = useRef<View>(null);
+  const keepInView = useContext(KeepInView);
   const length = nameLength(input.value);
   return (
-    <Stack gap="sm">
+    <Stack ref={whole} gap="sm" onLayout={() => focused && keepInView(whole.current)}>
       {!hideLabel && (
         <Text aria-hidden variant="tag" tone="inkSoft">
           {label}
@@ -74,10 +77,12 @@ export function Field({
           {...input}
           onFocus={event => {
             setFocused(true);
+            keepInView(whole.current);
             input.onFocus?.(event);
           }}
           onBlur={event => {
             setFocused(false);
+            keepInView(null);
             input.onBlur?.(event);
           }}
           style={[styles.input, styles[kind]]}

@@ -87,7 +87,7 @@ export function SwitchRow({ value, onChange, ...words }: SwitchRowProps): ReactN
             },
           ]}
         >
-          {value && <Icon name="checkmark" tone="actionInk" size="iconSmall" />}
+          {value && <Icon name="checkmark-sharp" tone="actionInk" size="iconSmall" />}
         </Animated.View>
       </View>
     </Touchable>

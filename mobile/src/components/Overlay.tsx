@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useTheme } from '../theme';
+import { Scroller } from './Scroller';
 
 export interface OverlayProps {
   visible: boolean;
@@ -49,13 +50,13 @@ export function Overlay({
           onAccessibilityEscape={onClose}
           style={[styles.panel, styles[`${place}Panel`], clear]}
         >
-          <ScrollView
+          <Scroller
             bounces={false}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </Scroller>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -60,7 +60,7 @@ export function ChoicePill({
   const choice = useChoiceStyle(chosen);
   return (
     <Touchable {...rest} role={role} aria-checked={chosen} style={[styles.pill, choice, style]}>
-      {chosen && <Icon name="checkmark" tone="actionInk" size="iconSmall" />}
+      {chosen && <Icon name="checkmark-sharp" tone="actionInk" size="iconSmall" />}
       <Text variant="tag" tone={chosen ? 'actionInk' : 'ink'} style={styles.text}>
         {text ?? rest.label}
       </Text>

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useTheme } from '../theme';
 import { BrandBackdrop } from './BrandBackdrop';
 import { Column } from './Layout';
+import { Scroller } from './Scroller';
 
 interface Props {
   /** `night` and `forest` are dark in both themes: their text is `onBrand` or `shine`. */
@@ -46,7 +47,6 @@ export function Screen({
 }: Props): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
-  const scrolling = useScrollProps();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -66,9 +66,8 @@ export function Screen({
       >
         {header && <Column style={styles.header}>{header}</Column>}
         {scroll ? (
-          <ScrollView
+          <Scroller
             ref={scrollRef}
-            {...scrolling}
             {...scrollProps}
             contentContainerStyle={[
               styles.content,
@@ -77,7 +76,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

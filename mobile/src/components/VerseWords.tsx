@@ -96,19 +96,20 @@ export function VerseWords({
   const styles = useStyles();
   const { fontScale, quran } = useTheme();
   const { fontSize } = quran[size];
-  const overlap = { marginBottom: -fontSize * OVERHANG.below };
+  // Lines of Arabic alone interlock, as in print. Readings need the room between them.
+  const overlap = readings ? 0 : fontSize * OVERHANG.below;
   return (
     <RtlRow
       // Without slots to stop at, a screen reader takes the verse in one breath.
       accessible={!slot}
       gap="none"
       justify={centred ? 'center' : undefined}
-      style={{ paddingBottom: fontSize * OVERHANG.below }}
+      style={{ paddingBottom: overlap }}
     >
       {verse.words.slice(from, to + 1).map((word, offset) => {
         const index = from + offset;
         return (
-          <RtlRow key={index} gap="none" style={[styles.place, overlap]}>
+          <RtlRow key={index} gap="none" style={[styles.place, { marginBottom: -overlap }]}>
             <Signs signs={verse.signs[index]?.before} size={size} />
             {slot?.(index) ?? (
               <QuranWord

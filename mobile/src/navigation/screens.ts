@@ -1,4 +1,9 @@
 import type { ComponentType } from 'react';
+import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen';
+import { GroupDetailScreen } from '../screens/groups/GroupDetailScreen';
+import { GroupsScreen } from '../screens/groups/GroupsScreen';
+import { JoinScreen } from '../screens/groups/JoinScreen';
+import { LeaderboardScreen } from '../screens/leaderboard/LeaderboardScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { SignInScreen } from '../screens/welcome/SignInScreen';
@@ -10,6 +15,9 @@ import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { VerseInsightScreen } from '../screens/insights/VerseInsightScreen';
 import { LearnScreen } from '../screens/learn/LearnScreen';
 import { PathScreen } from '../screens/learn/PathScreen';
+import { LessonScreen } from '../screens/lesson/LessonScreen';
+import { ExerciseScreen } from '../screens/lesson/ExerciseScreen';
+import { SummaryScreen } from '../screens/lesson/SummaryScreen';
 import type { StackProps, StackRoutes, TabProps, TabRoutes } from './types';
 
 type StackScreens = {
@@ -22,7 +30,13 @@ export const stackScreens: StackScreens = {
   SignIn: SignInScreen,
   Onboarding: OnboardingScreen,
   Path: PathScreen,
+  Lesson: LessonScreen,
+  Exercise: ExerciseScreen,
+  Summary: SummaryScreen,
   VerseInsight: VerseInsightScreen,
+  CreateGroup: CreateGroupScreen,
+  GroupDetail: GroupDetailScreen,
+  Join: JoinScreen,
   Paywall: PaywallScreen,
   Settings: SettingsScreen,
   Credits: CreditsScreen,
@@ -32,4 +46,6 @@ export const tabScreens: TabScreens = {
   Home: HomeScreen,
   Learn: LearnScreen,
   Insights: InsightsScreen,
+  Groups: GroupsScreen,
+  Leaderboard: LeaderboardScreen,
 };

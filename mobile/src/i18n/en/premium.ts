@@ -4,11 +4,11 @@ export const premium = {
   limitReached: "You have used today's {{count}} free lessons. More open tomorrow.",
   lessons: {
     title: 'Unlimited lessons',
-    detail: 'Go past {{count}} a day, whenever you have time',
+    detail: 'Go past {{count}} lessons a day',
   },
   history: {
     title: 'Full Insights history',
-    detail: 'See every mistake, beyond the last {{count}} days',
+    detail: 'See mistakes older than {{count}} days',
   },
   alwaysFree: 'Revision and groups are always free.',
   buy: 'Buy Premium',

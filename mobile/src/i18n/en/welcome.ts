@@ -6,7 +6,7 @@ export const welcome = {
     groups: 'Family circles',
   },
   signIn: 'Sign in',
-  newHere: 'New here? Signing in makes your account.',
+  newHere: 'New here? Signing in creates your account.',
   expired: 'You were signed out. Sign in again to carry on where you left off.',
   address: {
     title: 'What is your email?',

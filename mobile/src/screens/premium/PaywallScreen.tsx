@@ -1,6 +1,7 @@
 import { FREE_HISTORY_DAYS, FREE_LESSONS_A_DAY } from '@ayah-grove/core/progress';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   Button,
   Emblem,
@@ -18,10 +19,13 @@ import type { StackProps } from '../../navigation/types';
 import { themedStyles } from '../../theme';
 import { usePurchase } from './usePurchase';
 
+/** Below this height the emblem gives way to the offer. */
+const SHORT_SCREEN = 700;
+
 function Benefit({ title, detail }: { title: string; detail: string }): ReactNode {
   return (
     <Row accessible>
-      <IconDisc name="checkmark" size="tick" fill="reward" tone="onReward" />
+      <IconDisc name="checkmark-sharp" size="tick" fill="reward" tone="onReward" />
       <Stack fill gap="none">
         <Text variant="button" tone="onBrand">
           {title}
@@ -37,6 +41,7 @@ function Benefit({ title, detail }: { title: string; detail: string }): ReactNod
 export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const short = useWindowDimensions().height < SHORT_SCREEN;
   const { lesson, scope } = route.params ?? {};
   const { openLesson } = useStudyNavigation();
   const { price, busy, error, askPrice, buy, restore } = usePurchase(() =>
@@ -74,7 +79,7 @@ export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): Rea
     <Screen ground="night" header={<Header onBrand onClose={navigation.goBack} />} footer={footer}>
       <Stack gap="lg" justify="center" style={styles.middle}>
         <Row justify="center">
-          <Emblem />
+          <Emblem size={short ? 'disc' : 'emblem'} />
         </Row>
         <Stack gap="xs">
           <Text variant="eyebrow" tone="shine" centred>
