@@ -221,7 +221,7 @@ ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOR
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_activity" ADD CONSTRAINT "daily_activity_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_shares" ADD CONSTRAINT "day_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "exercise_attempts" ADD CONSTRAINT "exercise_attempts_session" FOREIGN KEY ("user_id","session_id") REFERENCES "public"."sessions"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exercise_attempts" ADD CONSTRAINT "exercise_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "known_marks" ADD CONSTRAINT "known_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lesson_plans" ADD CONSTRAINT "lesson_plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -240,5 +240,7 @@ CREATE INDEX "entitlements_user" ON "entitlements" USING btree ("user_id");--> s
 CREATE INDEX "tokens_user" ON "tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "tokens_last_use" ON "tokens" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "tries_key" ON "tries" USING btree ("key");--> statement-breakpoint
+CREATE INDEX "daily_activity_revision" ON "daily_activity" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "exercise_attempts_verse" ON "exercise_attempts" USING btree ("user_id","verse_id");--> statement-breakpoint
-CREATE INDEX "sessions_run" ON "sessions" USING btree ("run_id");
+CREATE INDEX "sessions_run" ON "sessions" USING btree ("run_id");--> statement-breakpoint
+CREATE INDEX "verse_progress_revision" ON "verse_progress" USING btree ("user_id","revision");

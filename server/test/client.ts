@@ -3,6 +3,9 @@ import type { ReplyOf, RequestOf } from '@ayah-grove/core/contract';
 import type { RouteName } from '@ayah-grove/core/endpoints';
 import type { MailCatcher } from '../../dev/backend/mailCatcher';
 import { failureOf, type Api, type FailureCode } from '../../mobile/src/api/api';
+import type { Database } from '../src';
+import { findOrCreateUser, updateUser } from '../src/accounts/queries';
+import { issueToken } from '../src/signIn/tokens';
 
 /** A signed-in user, calling through the app's own HTTP client. */
 export interface Account {
@@ -48,6 +51,19 @@ export async function signIn(
   const account = accountOn(api, { id: profile.id, email, token });
   if (name) await account.call('updateProfile', { body: { displayName: name } });
   return account;
+}
+
+/** An onboarded account made without mail, for when dozens are needed. */
+export async function enrol(
+  api: Api,
+  database: Database,
+  now: number,
+  displayName = 'Learner',
+): Promise<Account> {
+  const email = freshAddress();
+  const { id } = await findOrCreateUser(database, { authSubject: email, timezone: 'UTC' }, now);
+  await updateUser(database, id, { displayName });
+  return accountOn(api, { id, email, token: await issueToken(database, id, now) });
 }
 
 export type Outcome = FailureCode | 'ok';

@@ -13,9 +13,7 @@ import {
   type ServerOptions,
   type Services,
 } from '../src';
-import { findOrCreateUser, updateUser } from '../src/accounts/queries';
-import { issueToken } from '../src/signIn/tokens';
-import { accountOn, freshAddress, signIn, type Account, type SignInOptions } from './client';
+import { enrol, signIn, type Account, type SignInOptions } from './client';
 
 /** Noon UTC on Wednesday 10 March 2027, where every test server's clock starts. */
 export const NOON = Date.UTC(2027, 2, 10, 12);
@@ -32,7 +30,6 @@ export interface TestServer {
   /** The server's time. It stands still until a test sets it. */
   clock: { now: number };
   signIn(options?: SignInOptions): Promise<Account>;
-  /** An account made without mail, for tests that need dozens. */
   enrol(name?: string): Promise<Account>;
   rows<Row = Record<string, unknown>>(query: string, ...values: unknown[]): Promise<Row[]>;
   stop(): Promise<void>;
@@ -68,16 +65,7 @@ export async function startTestServer(
     mail,
     clock,
     signIn: signInOptions => signIn(api, mail, signInOptions),
-    async enrol(displayName = 'Learner') {
-      const email = freshAddress();
-      const { id } = await findOrCreateUser(
-        database,
-        { authSubject: email, timezone: 'UTC' },
-        now(),
-      );
-      await updateUser(database, id, { displayName });
-      return accountOn(api, { id, email, token: await issueToken(database, id, now()) });
-    },
+    enrol: name => enrol(api, database, now(), name),
     rows: async (query, ...values) => (await database.$client.query(query, values)).rows,
     async stop() {
       await app.close();

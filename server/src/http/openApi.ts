@@ -3,7 +3,7 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 /** Describes every route added after it. */
 export async function serveOpenApi(app: FastifyInstance): Promise<void> {

@@ -1,13 +1,15 @@
-import type {
-  DayActivity,
-  DayShare,
-  KnownMark,
-  LocalDate,
-  Plan,
-  Session,
-  VerseProgress,
+import {
+  memoise,
+  type DayActivity,
+  type DayShare,
+  type KnownMark,
+  type LocalDate,
+  type Plan,
+  type Session,
+  type VerseProgress,
 } from '@ayah-grove/core/progress';
-import { and, eq, gt, gte, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
 import {
   dailyActivity,
@@ -28,86 +30,108 @@ export type Attempt = Pick<
   'verseId' | 'sessionId' | 'position' | 'answeredAt' | 'correct' | 'missedWords'
 >;
 
-/** The stored sessions that share an id or a run with an uploaded one. */
-export async function relatedSessions(
-  db: Db,
-  userId: string,
-  uploaded: readonly Session[],
-): Promise<Pick<Session, 'id' | 'runId' | 'startsRun' | 'endsRun'>[]> {
-  if (uploaded.length === 0) return [];
+type Lookup<Key, Row> = (tx: Db, userId: string, key: Key) => Promise<Row[]>;
+
+interface Preparable<Row> {
+  prepare(name: string): { execute(values: Record<string, unknown>): Promise<Row[]> };
+}
+
+const KEY = sql.placeholder('key');
+const amongKeys = (column: PgColumn): SQL => sql`${column} = any(${KEY})`;
+const ownRows = (table: { userId: PgColumn }, condition: SQL | undefined) =>
+  and(eq(table.userId, sql.placeholder('userId')), condition);
+
+/**
+ * A query that Drizzle builds once rather than at every sync. It stays unnamed, so PostgreSQL plans
+ * it for each user: a plan kept from a beginner could read a hafiz's whole history.
+ */
+function lookup<Key, Row>(build: (tx: Db) => Preparable<Row>): Lookup<Key, Row> {
+  const statement = memoise((tx: Db) => build(tx).prepare(''));
+  return async (tx, userId, key) =>
+    Array.isArray(key) && key.length === 0 ? [] : statement(tx).execute({ userId, key });
+}
+
+export const sessionsByIdOrRun: Lookup<
+  string[],
+  Pick<Session, 'id' | 'runId' | 'startsRun' | 'endsRun'>
+> = lookup(tx => {
   const { id, runId, startsRun, endsRun } = sessions;
-  const ids = uploaded.map(session => session.id);
-  const runIds = uploaded.map(session => session.runId);
-  return db
+  return tx
     .select({ id, runId, startsRun, endsRun })
     .from(sessions)
-    .where(and(eq(sessions.userId, userId), or(inArray(id, ids), inArray(runId, runIds))));
-}
+    .where(ownRows(sessions, or(amongKeys(id), amongKeys(runId))));
+});
 
-const versesWhere = (db: Db, userId: string, condition: SQL): Promise<StoredVerse[]> =>
-  db
+export const versesById: Lookup<number[], StoredVerse> = lookup(tx =>
+  tx
     .select()
     .from(verseProgress)
-    .where(and(eq(verseProgress.userId, userId), condition));
+    .where(ownRows(verseProgress, amongKeys(verseProgress.verseId))),
+);
 
-export const versesById = async (db: Db, userId: string, ids: number[]): Promise<StoredVerse[]> =>
-  ids.length === 0 ? [] : versesWhere(db, userId, inArray(verseProgress.verseId, ids));
-
-export const versesFirstAnsweredFrom = (
-  db: Db,
+export function versesFirstAnsweredFrom(
+  tx: Db,
   userId: string,
   at: number,
-): Promise<StoredVerse[]> => versesWhere(db, userId, gte(verseProgress.firstAnsweredAt, at));
+): Promise<{ verseId: number }[]> {
+  return tx
+    .select({ verseId: verseProgress.verseId })
+    .from(verseProgress)
+    .where(and(eq(verseProgress.userId, userId), gte(verseProgress.firstAnsweredAt, at)));
+}
 
-export const versesSince = (db: Db, userId: string, cursor: number): Promise<StoredVerse[]> =>
-  versesWhere(db, userId, gt(verseProgress.revision, cursor));
-
-export async function attemptsAt(db: Db, userId: string, verseIds: number[]): Promise<Attempt[]> {
-  if (verseIds.length === 0) return [];
+export const attemptsAt: Lookup<number[], Attempt> = lookup(tx => {
   const { verseId, sessionId, position, answeredAt, correct, missedWords } = exerciseAttempts;
-  return db
+  return tx
     .select({ verseId, sessionId, position, answeredAt, correct, missedWords })
     .from(exerciseAttempts)
-    .where(and(eq(exerciseAttempts.userId, userId), inArray(verseId, verseIds)));
-}
+    .where(ownRows(exerciseAttempts, amongKeys(verseId)));
+});
 
-export async function sharesOn(db: Db, userId: string, dates: LocalDate[]): Promise<DayShare[]> {
-  if (dates.length === 0) return [];
-  return db
+export const sharesOn: Lookup<LocalDate[], DayShare> = lookup(tx =>
+  tx
     .select()
     .from(dayShares)
-    .where(and(eq(dayShares.userId, userId), inArray(dayShares.date, dates)));
-}
+    .where(ownRows(dayShares, amongKeys(dayShares.date))),
+);
 
-export async function metDates(db: Db, userId: string): Promise<LocalDate[]> {
-  const [all] = await db
+/** There can be years of them, so they come as one value rather than a row each. */
+export async function metDates(tx: Db, userId: string): Promise<LocalDate[]> {
+  const [all] = await tx
     .select({ dates: sql<LocalDate[] | null>`json_agg(${dailyActivity.date})` })
     .from(dailyActivity)
     .where(and(eq(dailyActivity.userId, userId), eq(dailyActivity.goalMet, true)));
   return all?.dates ?? [];
 }
 
-export function daysSince(db: Db, userId: string, cursor: number): Promise<DayActivity[]> {
+const changedSinceKey = (table: { userId: PgColumn; revision: PgColumn }) =>
+  ownRows(table, gt(table.revision, KEY));
+
+export const versesSince: Lookup<number, StoredVerse> = lookup(tx =>
+  tx.select().from(verseProgress).where(changedSinceKey(verseProgress)),
+);
+
+export const daysSince: Lookup<number, DayActivity> = lookup(tx => {
   const { date, seconds, xp, lessons, metAt } = dailyActivity;
-  return db
+  return tx
     .select({ date, seconds, xp, lessons, metAt })
     .from(dailyActivity)
-    .where(and(eq(dailyActivity.userId, userId), gt(dailyActivity.revision, cursor)))
+    .where(changedSinceKey(dailyActivity))
     .orderBy(date);
-}
+});
 
-export function marksSince(db: Db, userId: string, cursor: number): Promise<KnownMark[]> {
+export const marksSince: Lookup<number, KnownMark> = lookup(tx => {
   const { id, scopes, known, markedAt } = knownMarks;
-  return db
+  return tx
     .select({ id, scopes, known, markedAt })
     .from(knownMarks)
-    .where(and(eq(knownMarks.userId, userId), gt(knownMarks.revision, cursor)));
-}
+    .where(changedSinceKey(knownMarks));
+});
 
-export function plansSince(db: Db, userId: string, cursor: number): Promise<Plan[]> {
+export const plansSince: Lookup<number, Plan> = lookup(tx => {
   const { scopeType, scopeNumber, openedAt } = lessonPlans;
-  return db
+  return tx
     .select({ scope: { type: scopeType, number: scopeNumber }, openedAt })
     .from(lessonPlans)
-    .where(and(eq(lessonPlans.userId, userId), gt(lessonPlans.revision, cursor)));
-}
+    .where(changedSinceKey(lessonPlans));
+});

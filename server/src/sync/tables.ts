@@ -5,7 +5,6 @@ import {
   boolean,
   date,
   doublePrecision,
-  foreignKey,
   index,
   integer,
   jsonb,
@@ -15,7 +14,6 @@ import {
   smallint,
   unique,
   uuid,
-  type PgColumn,
 } from 'drizzle-orm/pg-core';
 import { userRef } from '../accounts/tables';
 import { instant } from '../database/columns';
@@ -48,18 +46,12 @@ export const sessions = pgTable(
   ],
 );
 
-const partOfSession = (name: string, table: { userId: PgColumn; sessionId: PgColumn }) =>
-  foreignKey({
-    name,
-    columns: [table.userId, table.sessionId],
-    foreignColumns: [sessions.userId, sessions.id],
-  }).onDelete('cascade');
-
 export const exerciseAttempts = pgTable(
   'exercise_attempts',
   {
     id: uuid().notNull(),
-    userId: uuid().notNull(),
+    // Deleted with the user at one stroke. Cascading session by session takes quadratic time.
+    userId: userRef(),
     sessionId: uuid().notNull(),
     answeredAt: instant().notNull(),
     date: date().notNull(),
@@ -75,7 +67,6 @@ export const exerciseAttempts = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.sessionId, table.position] }),
-    partOfSession('exercise_attempts_session', table),
     index('exercise_attempts_verse').on(table.userId, table.verseId),
   ],
 );
@@ -146,7 +137,10 @@ export const verseProgress = pgTable(
     nextDueAt: instant(),
     revision: integer().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.verseId] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.verseId] }),
+    index('verse_progress_revision').on(table.userId, table.revision),
+  ],
 );
 
 export const dailyActivity = pgTable(
@@ -162,5 +156,8 @@ export const dailyActivity = pgTable(
     metAt: instant(),
     revision: integer().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.date] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.date] }),
+    index('daily_activity_revision').on(table.userId, table.revision),
+  ],
 );

@@ -3,7 +3,7 @@ import { latestPlans, mistakesOf, redate, type Plan, type Work } from '@ayah-gro
 import type { User } from '../accounts/tables';
 import type { Db } from '../database/database';
 import { deriveDays } from './days';
-import { marksSince, plansSince, relatedSessions } from './queries';
+import { marksSince, plansSince, sessionsByIdOrRun } from './queries';
 import { saveRevision, type Revision } from './save';
 import { deriveVerses } from './verses';
 
@@ -25,8 +25,10 @@ export async function takeUpload(
   upload: Upload,
   now: number,
 ): Promise<{ results: SessionResult[]; saved?: Revision }> {
-  const sound = upload.sessions.flatMap(checked => ('session' in checked ? [checked.session] : []));
-  const related = await relatedSessions(tx, user.id, sound);
+  const ids = upload.sessions.flatMap(checked =>
+    'session' in checked ? [checked.session.id, checked.session.runId] : [],
+  );
+  const related = await sessionsByIdOrRun(tx, user.id, ids);
   const { results, sessions } = admitSessions(upload.sessions, related);
   if (sessions.length + upload.marks.length + upload.plans.length === 0) return { results };
 

@@ -19,11 +19,16 @@ import {
 } from './queries';
 
 export const attemptsOf = (session: Session): (Attempt & Omit<Answer, 'mistakes'>)[] =>
-  session.answers.map(({ mistakes, ...answer }, position) => ({
-    ...answer,
-    verseId: verseId(answer),
+  session.answers.map(({ surah, ayah, type, correct, answeredAt, date, mistakes }, position) => ({
     sessionId: session.id,
     position,
+    verseId: verseId({ surah, ayah }),
+    surah,
+    ayah,
+    type,
+    correct,
+    answeredAt,
+    date,
     missedWords: mistakes.map(mistake => mistake.wordIndex),
   }));
 
@@ -36,7 +41,7 @@ async function versesUnder(db: Db, userId: string, marks: readonly KnownMark[]):
   const earliest = Math.min(...marks.map(mark => mark.markedAt));
   const spans = marks.flatMap(spansOf);
   return (await versesFirstAnsweredFrom(db, userId, earliest))
-    .map(verseId)
+    .map(verse => verse.verseId)
     .filter(id => spans.some(({ first, last }) => id >= first && id <= last));
 }
 
