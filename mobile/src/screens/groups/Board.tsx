@@ -1,0 +1,147 @@
+import type { BoardRow, Group } from '@ayah-grove/core/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  FieldError,
+  Icon,
+  IconButton,
+  Name,
+  Row,
+  RowGroup,
+  Stack,
+  Text,
+  useAnnouncement,
+} from '../../components';
+import { useServerAction } from '../../hooks/useServer';
+import { failureMessage, formatNumber } from '../../i18n';
+import { themedStyles, useTheme } from '../../theme';
+
+const FIGURES = [
+  { name: 'minutes', icon: 'time', tone: 'actionInk' },
+  { name: 'streak', icon: 'flame', tone: 'rewardInk' },
+  { name: 'xp', icon: 'star', tone: 'rewardInk' },
+] as const;
+
+interface Props {
+  group: Group;
+  ownId: string;
+  /** Puts a remove button in place of each bell. */
+  onRemove?: (member: BoardRow) => void;
+}
+
+export function Board({ group, ownId, onRemove }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Stack gap="sm">
+      <Row aria-hidden style={styles.legend}>
+        <Figures
+          minutes={t('groups.board.minutes')}
+          streak={t('groups.board.streak')}
+          xp={t('groups.board.xp')}
+        />
+      </Row>
+      <RowGroup>
+        {group.members.map(member => (
+          <Member
+            key={member.userId}
+            groupId={group.id}
+            member={member}
+            isMe={member.userId === ownId}
+            onRemove={onRemove}
+          />
+        ))}
+      </RowGroup>
+    </Stack>
+  );
+}
+
+function Figures(texts: Record<(typeof FIGURES)[number]['name'], string>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row wrap gap="none" style={styles.figures}>
+      {FIGURES.map(({ name, icon, tone }) => (
+        <Row key={name} gap="xs">
+          <Icon name={icon} tone={tone} size="iconSmall" />
+          <Text variant="tag" tone="inkSoft">
+            {texts[name]}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+type MemberProps = Pick<Props, 'onRemove'> & { groupId: string; member: BoardRow; isMe: boolean };
+
+function Member({ groupId, member, isMe, onRemove }: MemberProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { largeText } = useTheme();
+  const nudge = useServerAction('sendNudge');
+  useAnnouncement(nudge.isSuccess ? t('groups.board.sent') : undefined);
+
+  const { userId, displayName: name, minutesToday, streak, weeklyXp: xp, nudgedToday } = member;
+  const tags = [isMe && t('groups.you'), member.role === 'owner' && t('groups.owner')].filter(
+    Boolean,
+  );
+  const minutes = t('common.minutes', { count: minutesToday });
+  const spoken = [name, ...tags, t('groups.board.spoken', { minutes, streak, xp })].join(', ');
+
+  const control = onRemove ? (
+    <IconButton
+      kind="bare"
+      icon="person-remove-outline"
+      tone="slipInk"
+      label={t('groups.board.remove', { name })}
+      onPress={() => onRemove(member)}
+      style={styles.remove}
+    />
+  ) : (
+    // A ticked bell still answers a press, with the reason why there is no second nudge.
+    <IconButton
+      kind={nudgedToday ? 'bare' : 'wash'}
+      icon={nudgedToday ? 'checkmark' : nudge.isPending ? 'ellipsis-horizontal' : 'notifications'}
+      tone="actionInk"
+      label={t(nudgedToday ? 'groups.board.nudged' : 'groups.board.nudge', { name })}
+      aria-busy={nudge.isPending}
+      onPress={() => {
+        if (!nudge.isPending) nudge.mutate({ params: { groupId, userId } });
+      }}
+    />
+  );
+
+  return (
+    <Stack gap="sm" style={styles.member}>
+      <Row gap="sm">
+        <Row fill accessible role="img" aria-label={spoken}>
+          {!largeText && <Avatar name={name} />}
+          <Stack fill gap="xs">
+            <Row wrap gap="none" align="baseline" style={styles.naming}>
+              <Name>{name}</Name>
+              <Text variant="note" tone="inkSoft">
+                {tags.join(' · ')}
+              </Text>
+            </Row>
+            <Figures
+              minutes={t('common.min', { count: minutesToday })}
+              streak={formatNumber(streak)}
+              xp={t('common.xp', { count: xp })}
+            />
+          </Stack>
+        </Row>
+        {!isMe && control}
+      </Row>
+      {nudge.error && <FieldError message={failureMessage(nudge.error.code)} />}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ colours, space }) => ({
+  legend: { paddingHorizontal: space.xs, paddingTop: space.xs },
+  figures: { flexShrink: 1, columnGap: space.md },
+  member: { padding: space.md },
+  naming: { columnGap: space.sm },
+  remove: { backgroundColor: colours.slipWash },
+}));

@@ -1,0 +1,35 @@
+import { parseGroupName } from '@ayah-grove/core/input';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Header, Notice, Screen, Text, useDraft } from '../../components';
+import { useServerAction } from '../../hooks/useServer';
+import { failureMessage } from '../../i18n';
+import type { StackProps } from '../../navigation/types';
+import { GroupNameField } from './GroupNameField';
+
+export function CreateGroupScreen({ navigation }: StackProps<'CreateGroup'>): ReactNode {
+  const { t } = useTranslation();
+  const draft = useDraft(parseGroupName);
+  const { mutate, isPending, error } = useServerAction('createGroup');
+
+  function create(): void {
+    if (isPending) return;
+    draft.submit(name =>
+      mutate(
+        { body: { name } },
+        { onSuccess: ({ id }) => navigation.replace('GroupDetail', { groupId: id, share: true }) },
+      ),
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('groups.create.title')} onBack={navigation.goBack} />}
+      footer={<Button label={t('groups.create.title')} busy={isPending} onPress={create} />}
+    >
+      <Text tone="inkSoft">{t('groups.create.body')}</Text>
+      <GroupNameField draft={draft} onSubmit={create} />
+      {error && <Notice kind="problem" text={failureMessage(error.code)} />}
+    </Screen>
+  );
+}
