@@ -1,6 +1,6 @@
 import type { Level } from '../progress';
 import type { Draft } from './draft';
-import { shuffled } from './random';
+import { sample, shuffled } from './random';
 import { giveaway, rivalsOf } from './rivals';
 import { lettersOf, type Token } from './tokens';
 
@@ -17,7 +17,7 @@ const GAPS: Record<Level, { wordsPerGap: number; most: number }> = {
   maintaining: { wordsPerGap: 2, most: 5 },
 };
 
-/** How many of a verse's words are weighed for each gap. */
+/** How many of a verse's words are weighed for a gap, at most. */
 const SHORTLIST = 12;
 
 /** How many gaps the ladder's second step makes in a verse of this many words. */
@@ -32,12 +32,15 @@ export function gapCount(words: number, level: Level): number {
  */
 function nextGap(free: Token[], taken: ReadonlySet<string>, draft: Draft): Token | undefined {
   const fresh = free.filter(token => !draft.earlier.has(token.index));
-  const shortlist = shuffled(fresh.length > 0 ? fresh : free, draft.random).slice(0, SHORTLIST);
-  const race = shortlist.map(token => ({
-    token,
-    time: -Math.log(1 - draft.random()) * (1 + giveaway(token, WRONG_OPTIONS, taken)) ** 3,
-  }));
-  return shortlist.find(draft.twinOf) ?? race.sort((a, b) => a.time - b.time)[0]?.token;
+  const shortlist = sample(fresh.length > 0 ? fresh : free, SHORTLIST, draft.random);
+  let chosen = shortlist.find(draft.twinOf);
+  let lowest = chosen ? 0 : Infinity;
+  for (const token of shortlist) {
+    if (lowest < 1) break;
+    const draw = draft.random() * (1 + giveaway(token, WRONG_OPTIONS, taken)) ** 3;
+    if (draw < lowest) [chosen, lowest] = [token, draw];
+  }
+  return chosen;
 }
 
 /** Blanks the `wanted` words, then others, up to `count`. No two gaps share a wrong option. */

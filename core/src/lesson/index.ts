@@ -3,7 +3,7 @@ export { lessonMinutes, revisionSeconds } from './estimates';
 export { moveGapAnswer, openGaps, startGapAnswer, type GapAnswer, type GapMove } from './gapAnswer';
 export { lessonAt, lessonsOf, versesOf, type Lesson } from './lessons';
 export type { Gap, GapQuestion, Phrase, Question, TileQuestion } from './question';
-export { lessonQuestions, nextQuestion, runShare, type Run } from './run';
+export { isRunFinished, lessonQuestions, nextQuestion, runShare, type Run } from './run';
 export {
   moveTileAnswer,
   phraseOf,

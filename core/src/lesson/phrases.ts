@@ -24,8 +24,8 @@ export function phraseSpans(verse: Verse, from: number, level: Level): Span[] {
   const cuts = verse.words.map((_, index) => costOfCut(verse, index));
   return cheapestCut({ from, to: cuts.length - 1 }, MOST_WORDS, (first, last) => {
     const loneWord = first === last ? 40 : 0;
-    const pausesInside = cuts.slice(first, last).filter(cost => cost === 0).length;
+    const runsOn = cuts.indexOf(0, first) < last ? 15 : 0;
     const offIdeal = (last - first + 1 - IDEAL_WORDS[level]) ** 2;
-    return (cuts[last] ?? 0) + offIdeal + loneWord + 15 * pausesInside;
+    return (cuts[last] ?? 0) + offIdeal + loneWord + runsOn;
   });
 }

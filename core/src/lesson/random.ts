@@ -20,8 +20,15 @@ export function seeded(...keys: number[]): Random {
 
 export const below = (limit: number, random: Random): number => Math.floor(random() * limit);
 
-export function shuffled<Item>(items: readonly Item[], random: Random): Item[] {
-  const result: Item[] = [];
-  for (const item of items) result.splice(below(result.length + 1, random), 0, item);
-  return result;
+/** Up to `count` of the items, in random order. */
+export function sample<Item>(items: readonly Item[], count: number, random: Random): Item[] {
+  const rest = items.slice();
+  const drawn: Item[] = [];
+  while (drawn.length < count && rest.length > 0) {
+    drawn.push(...rest.splice(below(rest.length, random), 1));
+  }
+  return drawn;
 }
+
+export const shuffled = <Item>(items: readonly Item[], random: Random): Item[] =>
+  sample(items, items.length, random);

@@ -68,3 +68,5 @@ export function nextQuestion(run: Run): Question | undefined {
 
 /** How far the run has come, from 0 to 1. An answer adds at most one question, so it never falls. */
 export const runShare = (run: Run): number => run.outcomes.length / (asksOf(run).length || 1);
+
+export const isRunFinished = (run: Run): boolean => run.outcomes.length >= asksOf(run).length;

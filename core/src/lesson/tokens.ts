@@ -20,8 +20,13 @@ export function tokenAt(verse: number, index: number): Token {
   return { verse, index, text, role, shape: shapeOf(text) };
 }
 
-export const tokensOf = (verse: number): Token[] =>
-  wordsOf(verse).map((_, index) => tokenAt(verse, index));
+const byVerse = new Map<number, Token[]>();
+
+export function tokensOf(verse: number): Token[] {
+  const tokens = byVerse.get(verse) ?? wordsOf(verse).map((_, index) => tokenAt(verse, index));
+  byVerse.set(verse, tokens);
+  return tokens;
+}
 
 export const lettersOf = (token: Token): string => token.shape.letters;
 

@@ -1,0 +1,119 @@
+import { lessonMinutes, versesOf } from '@ayah-grove/core/lesson';
+import { basmalaOf, getSurah, getVerse } from '@ayah-grove/core/quran';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import {
+  Button,
+  Header,
+  Icon,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  TextButton,
+  Touchable,
+  VerseWords,
+} from '../../components';
+import { useActiveTime } from '../../hooks/useActiveTime';
+import { usePreferences, useSlice } from '../../hooks/useStores';
+import { formatRange } from '../../i18n';
+import type { StackProps } from '../../navigation/types';
+import { themedStyles, useTheme } from '../../theme';
+import { Appear } from './Appear';
+import { LatinLines } from './LatinLines';
+import { PINNED_TEXT } from './pinnedText';
+import { LineToggles } from './reading/LineToggles';
+import { VerseCard } from './reading/VerseCard';
+
+export function LessonScreen({ navigation, route }: StackProps<'Lesson'>): ReactNode {
+  const { lesson, scope = { type: 'surah', number: lesson.surah } } = route.params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { reducedMotion, space } = useTheme();
+  const touch = useActiveTime();
+  const { showArabic } = usePreferences();
+  const level = useSlice('learner', ({ profile }) => profile.level);
+  const [lastRevealed, setLastRevealed] = useState(lesson.from);
+  const scroller = useRef<ScrollView>(null);
+  const scrolledTo = useRef(lesson.from);
+
+  const title = getSurah(lesson.surah).name;
+  const subtitle = t('lesson.subtitle', {
+    range: formatRange(lesson),
+    minutes: lessonMinutes(lesson, level),
+  });
+  const basmala = lesson.from === 1 ? basmalaOf(lesson.surah) : undefined;
+
+  function followReveal(ayah: number, top: number): void {
+    if (ayah !== lastRevealed || ayah === scrolledTo.current) return;
+    scrolledTo.current = ayah;
+    scroller.current?.scrollTo({ y: top - space.sm, animated: !reducedMotion });
+  }
+
+  return (
+    <Screen
+      scrollRef={scroller}
+      scrollProps={{ onTouchStart: touch, onScroll: touch }}
+      header={
+        <Header onClose={navigation.goBack}>
+          <Touchable
+            label={t('lesson.openPath', { title, subtitle })}
+            role="link"
+            onPress={() => navigation.navigate('Path', { scope })}
+            style={styles.title}
+          >
+            <Row gap="xs">
+              <Text variant="heading" heading={1} {...PINNED_TEXT}>
+                {title}
+              </Text>
+              <Icon name="chevron-forward" tone="actionInk" size="iconSmall" />
+            </Row>
+            <Text variant="note" tone="inkSoft" {...PINNED_TEXT}>
+              {subtitle}
+            </Text>
+          </Touchable>
+        </Header>
+      }
+      footer={<Button label={t('lesson.start')} onPress={() => navigation.replace('Exercise')} />}
+    >
+      <LineToggles />
+      {basmala && (
+        <Stack gap="xs" testID="basmala">
+          {showArabic && <VerseWords verse={basmala} size="tile" marker={false} centred />}
+          <LatinLines verse={basmala} centred />
+        </Stack>
+      )}
+      {versesOf(lesson).map(({ surah, ayah }) => {
+        const tone = ayah === lastRevealed + 1 ? 'actionInk' : 'inkSoft';
+        return ayah <= lastRevealed ? (
+          <Appear
+            key={ayah}
+            by="fade"
+            onLayout={event => followReveal(ayah, event.nativeEvent.layout.y)}
+          >
+            <VerseCard
+              verse={getVerse(surah, ayah)}
+              takesFocus={ayah === lastRevealed && ayah > lesson.from}
+              onTouch={touch}
+            />
+          </Appear>
+        ) : (
+          <TextButton
+            key={ayah}
+            icon="eye-outline"
+            tone={tone}
+            label={t('lesson.reveal', { ayah })}
+            onPress={() => setLastRevealed(ayah)}
+            style={styles.strip}
+          />
+        );
+      })}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  title: { justifyContent: 'center' },
+  strip: { backgroundColor: colours.well },
+}));
