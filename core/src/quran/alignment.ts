@@ -40,30 +40,42 @@ export function placesLike(
   return places;
 }
 
-/** The indexes outside the longest sequence of words that both verses hold in the same order. */
-export function unsharedWords(own: string[], other: string[]): { own: number[]; other: number[] } {
-  const width = other.length + 1;
-  const lengths = new Uint8Array((own.length + 1) * width);
-  const sharedFrom = (i: number, j: number): number => lengths[i * width + j] ?? 0;
-  for (let i = own.length - 1; i >= 0; i--) {
-    for (let j = other.length - 1; j >= 0; j--) {
-      lengths[i * width + j] =
-        own[i] === other[j]
-          ? sharedFrom(i + 1, j + 1) + 1
-          : Math.max(sharedFrom(i + 1, j), sharedFrom(i, j + 1));
-    }
-  }
+/** The words from `from` up to, but not including, `to`. */
+interface Stretch {
+  words: string[];
+  from: number;
+  to: number;
+}
 
-  const unshared = { own: [] as number[], other: [] as number[] };
-  for (let i = 0, j = 0; i < own.length || j < other.length;) {
-    if (own[i] === other[j]) {
-      i++;
-      j++;
-    } else if (i < own.length && sharedFrom(i + 1, j) === sharedFrom(i, j)) {
-      unshared.own.push(i++);
-    } else {
-      unshared.other.push(j++);
+function longestSharedRun(a: Stretch, b: Stretch): { i: number; j: number; length: number } {
+  let best = { i: 0, j: 0, length: 0 };
+  for (let i = a.from; i < a.to; i++) {
+    for (let j = b.from; j < b.to; j++) {
+      const room = Math.min(a.to - i, b.to - j);
+      let length = 0;
+      while (length < room && a.words[i + length] === b.words[j + length]) length++;
+      if (length > best.length) best = { i, j, length };
     }
   }
+  return best;
+}
+
+/**
+ * The indexes left over once two verses are lined up. The longest shared run is matched first, and
+ * then what lies on each side of it, so a phrase is never split to pair its words with strays.
+ */
+export function unsharedWords(own: string[], other: string[]): { own: number[]; other: number[] } {
+  const unshared = { own: [] as number[], other: [] as number[] };
+  function lineUp(a: Stretch, b: Stretch): void {
+    const { i, j, length } = longestSharedRun(a, b);
+    if (length > 0) {
+      lineUp({ ...a, to: i }, { ...b, to: j });
+      lineUp({ ...a, from: i + length }, { ...b, from: j + length });
+    } else {
+      for (let index = a.from; index < a.to; index++) unshared.own.push(index);
+      for (let index = b.from; index < b.to; index++) unshared.other.push(index);
+    }
+  }
+  lineUp({ words: own, from: 0, to: own.length }, { words: other, from: 0, to: other.length });
   return unshared;
 }

@@ -40,6 +40,13 @@ test('a word is traced deep inside a long verse', () => {
   expect(found).toEqual({ surah: 17, ayah: 31, wordIndex: 6 });
 });
 
+test('a shared phrase stays whole though its first words also come earlier', () => {
+  const verse = verseAt('6:151');
+  expect(differingWords(verse, verseAt('17:33')).own).not.toContain(
+    verse.readings.lastIndexOf('taqtulū'),
+  );
+});
+
 test('a refrain lists its nearest repeats, and a verse like no other lists nothing', () => {
   expect(similarVerses(55, 13).map(({ ayah }) => ayah)).toEqual([16, 18, 21, 23, 25]);
   expect(similarVerses(93, 3)).toEqual([]);

@@ -58,7 +58,7 @@ export function readingOf(word: string): string | undefined {
   const id = text.arabic.findIndex(
     (arabic, place) => arabic.includes(word) && wordsOf(place).includes(word),
   );
-  return text.readings[id]?.split('|')[wordsOf(id).indexOf(word)];
+  return id < 0 ? undefined : text.readings[id]?.split('|')[wordsOf(id).indexOf(word)];
 }
 
 /** A word with its signs. A verse's words, drawn like this, give back its text exactly. */

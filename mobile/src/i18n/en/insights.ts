@@ -8,6 +8,8 @@ export const insights = {
   weakness: 'Weakness {{score}}',
   mistakes_one: '{{count, number}} mistake',
   mistakes_other: '{{count, number}} mistakes',
+  recentMistakes_one: '{{count, number}} mistake in {{days}} days',
+  recentMistakes_other: '{{count, number}} mistakes in {{days}} days',
   last: 'Last missed: {{date}}',
   mostMissed: 'Most missed word: {{word}}',
   empty: {
@@ -21,9 +23,9 @@ export const insights = {
   },
   free: {
     note: 'Showing mistakes from the last {{days}} days.',
-    older_one: '{{count, number}} older mistake is kept, and Premium shows it.',
-    older_other: '{{count, number}} older mistakes are kept, and Premium shows them.',
-    action: 'See Premium',
+    older_one: '{{count, number}} older mistake is kept.',
+    older_other: '{{count, number}} older mistakes are kept.',
+    action: 'See all with Premium',
   },
   juz: {
     title: 'Your Quran, juz by juz',

@@ -3,6 +3,7 @@ export const learn = {
   listBy: 'List by',
   surah: 'Surah',
   juz: 'Juz',
+  passage: '{{name}} {{from}}–{{to}}',
   search: {
     label: 'Search',
     surah: 'Name, meaning or number',
@@ -16,7 +17,7 @@ export const learn = {
   },
   row: {
     surah: '{{verses}} · {{meaning}}',
-    juz: '{{first}} – {{last}}',
+    juz: '{{name}} {{from}} – {{lastName}} {{to}}',
     surahSpoken: '{{name}}, surah {{number}}. {{note}}. {{percent}} memorised',
     juzSpoken: '{{name}}, {{note}}. {{percent}} memorised',
   },
@@ -28,10 +29,10 @@ export const learn = {
   known: {
     action: 'I already know this',
     inviteTitle: 'Start from what you know',
-    inviteBody: 'Tick a surah, a juz or the whole Quran, and go straight to revising it.',
+    inviteBody: 'Tick a surah, a juz or the whole Quran, then start revising.',
     title: 'What do you know?',
-    subtitle: 'Tick what you have by heart',
-    note: 'These verses start as memorised, and come up for revision over the next 30 days. You can untick any that you have not answered since.',
+    subtitle: 'Tick all that you know by heart',
+    note: 'Ticked verses start as memorised. Their first revision is spread over 30 days.',
     whole: 'The whole Quran',
     nothing: 'Nothing changed yet',
     mark_one: 'Mark {{count, number}} verse as known',
@@ -48,7 +49,6 @@ export const learn = {
   },
   path: {
     memorised: '{{done, number}} of {{count, number}} verses memorised',
-    passage: '{{name}} {{from}}–{{to}}',
     minutes: 'About {{count, number}} min',
     stage: { done: 'Finished', current: 'Up next', later: 'Not finished' },
     weak_one: '{{count, number}} weak verse',

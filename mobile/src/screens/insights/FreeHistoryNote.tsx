@@ -2,7 +2,8 @@ import { FREE_HISTORY_DAYS } from '@ayah-grove/core/progress';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Text } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Text, Touchable } from '../../components';
 
 /** Tells a free user how far back they see. Premium is named only when it would show more. */
 export function FreeHistoryNote({ hidden }: { hidden: number }): ReactNode {
@@ -16,11 +17,22 @@ export function FreeHistoryNote({ hidden }: { hidden: number }): ReactNode {
       </Text>
     );
   }
+  const older = `${note} ${t('insights.free.older', { count: hidden })}`;
+  const action = t('insights.free.action');
   return (
-    <Notice
-      icon="time-outline"
-      text={`${note} ${t('insights.free.older', { count: hidden })}`}
-      action={{ label: t('insights.free.action'), onPress: () => navigation.navigate('Paywall') }}
-    />
+    <Touchable
+      label={`${older} ${action}`}
+      onPress={() => navigation.navigate('Paywall')}
+      style={styles.link}
+    >
+      <Text variant="note" tone="inkSoft">
+        {older}{' '}
+        <Text variant="tag" tone="actionInk">
+          {action}
+        </Text>
+      </Text>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ link: { justifyContent: 'center' } });

@@ -91,7 +91,7 @@ export function InsightsScreen({ navigation }: TabProps<'Insights'>): ReactNode 
         ListHeaderComponent={
           <Stack gap="lg">
             <JuzStrip progress={progress} />
-            <Stack gap="sm">
+            <Stack gap="xs">
               {ranked.length > 0 && (
                 <Text variant="eyebrow" tone="inkSoft" heading={2}>
                   {t('insights.ranked', { count: ranked.length })}

@@ -62,18 +62,18 @@ export const JuzStrip = memo(function JuzStrip({ progress }: { progress: Progres
           ))}
         </Row>
       </Stack>
-      <Row wrap gap="sm">
-        <Pill
-          icon="checkmark-circle"
-          kind={memorised > 0 ? 'action' : 'plain'}
-          text={t('insights.juz.memorised', { count: memorised })}
-        />
-        <Pill
-          icon="flag"
-          kind={weak > 0 ? 'slip' : 'plain'}
-          text={t('insights.juz.weak', { count: weak })}
-        />
-      </Row>
+      {spoken.length > 0 && (
+        <Row wrap gap="sm">
+          <Pill
+            icon="checkmark-circle"
+            kind="action"
+            text={t('insights.juz.memorised', { count: memorised })}
+          />
+          {weak > 0 && (
+            <Pill icon="flag" kind="slip" text={t('insights.juz.weak', { count: weak })} />
+          )}
+        </Row>
+      )}
     </Card>
   );
 });

@@ -46,10 +46,10 @@ function LookAlikeCard({
 }: LookAlike & { verse: Verse }): ReactNode {
   const { t } = useTranslation();
   const [mixUp] = mixUps;
-  const excerptOf = (side: 'own' | 'other', { words }: Verse) =>
+  const excerptOf = (side: 'own' | 'other', shown: Verse) =>
     mixUp
-      ? { ...excerptAround(mixUp[side], words.length, MIX_UP_WORDS), marked: [mixUp[side]] }
-      : { ...sharedExcerpt(differing[side], words.length), marked: differing[side] };
+      ? { ...excerptAround(shown, mixUp[side], MIX_UP_WORDS), marked: [mixUp[side]] }
+      : { ...sharedExcerpt(differing[side], shown.words.length), marked: differing[side] };
   return (
     <Card testID="look-alike">
       <Row wrap gap="xs" justify="space-between">

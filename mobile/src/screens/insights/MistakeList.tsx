@@ -1,56 +1,17 @@
 import type { Mistake } from '@ayah-grove/core/progress';
-import { findMixUp, readingOf, type Verse } from '@ayah-grove/core/quran';
-import { useMemo, type ReactNode } from 'react';
+import { findMixUp, type Verse } from '@ayah-grove/core/quran';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Icon, Notice, QuranWord, Row, Stack, Text } from '../../components';
-import { usePreferences } from '../../hooks/useStores';
+import { Button, Card, Notice, Row, Stack, Text } from '../../components';
 import { formatDate, formatVerse } from '../../i18n';
 import type { LearnerState } from '../../store/learnerStore';
-import { themedStyles } from '../../theme';
+import { ExpectedAndGiven } from './ExpectedAndGiven';
 import type { MistakePages } from './useMistakePages';
 
 interface Props {
   verse: Verse;
   pages: MistakePages;
   learner: LearnerState;
-}
-
-const LOOKS = {
-  expected: { icon: 'checkmark', tone: 'actionInk' },
-  given: { icon: 'close', tone: 'slipInk' },
-} as const;
-
-interface AnswerProps {
-  kind: keyof typeof LOOKS;
-  word: string;
-  /** Typed text has none, and may hold letters that the Quran's font lacks. */
-  reading?: string;
-}
-
-function Answer({ kind, word, reading }: AnswerProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { showTransliteration } = usePreferences();
-  const { icon, tone } = LOOKS[kind];
-  return (
-    <Stack gap="none" align="center" style={[styles.answer, styles[kind]]}>
-      <Row gap="xs">
-        <Icon name={icon} tone={tone} size="iconSmall" />
-        <Text variant="tag" tone={tone}>
-          {t(`insights.history.${kind}`)}
-        </Text>
-      </Row>
-      {reading === undefined ? (
-        <Text variant="naskh" centred style={styles.typed}>
-          {word}
-        </Text>
-      ) : (
-        <Stack style={styles.picked}>
-          <QuranWord size="tile" word={word} reading={showTransliteration ? reading : undefined} />
-        </Stack>
-      )}
-    </Stack>
-  );
 }
 
 function MistakeCard({
@@ -65,7 +26,6 @@ function MistakeCard({
   const { t } = useTranslation();
   const { type, wordIndex, given } = mistake;
   const source = findMixUp(verse, wordIndex, given);
-  const reading = useMemo(() => readingOf(given), [given]);
   return (
     <Card testID="mistake">
       <Row wrap gap="xs" justify="space-between">
@@ -79,10 +39,7 @@ function MistakeCard({
           {date}
         </Text>
       </Row>
-      <Row wrap gap="sm" align="stretch">
-        <Answer kind="expected" word={mistake.expected} reading={verse.readings[wordIndex]} />
-        <Answer kind="given" word={given} reading={reading} />
-      </Row>
+      <ExpectedAndGiven mistake={mistake} />
       {source && (
         <Text variant="note" tone="inkSoft">
           {t('insights.history.mixUp', { verse: formatVerse(source) })}
@@ -119,19 +76,3 @@ export function MistakeList({ verse, pages, learner: { dateAt, today } }: Props)
     </Stack>
   );
 }
-
-const useStyles = themedStyles(({ colours, radius, space }) => ({
-  answer: {
-    flexGrow: 1,
-    minWidth: '45%',
-    maxWidth: '100%',
-    paddingTop: space.sm,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.tile,
-  },
-  expected: { backgroundColor: colours.actionWash },
-  given: { backgroundColor: colours.slipWash },
-  typed: { maxWidth: '100%', marginVertical: space.xs },
-  // The top of a Quran line is room for pause signs, which a lone word has none of.
-  picked: { marginTop: -space.sm },
-}));

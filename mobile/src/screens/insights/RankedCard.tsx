@@ -30,7 +30,7 @@ export const RankedCard = memo(function RankedCard({ verse, learner }: Props): R
   const text = getVerse(surah, ayah);
   const history = verseHistory(learner.progress, verse, historyStart(learner.now, learner.premium));
   const [worst = 0] = [...missedWords(history.wordMisses), ...missedWords(verse.wordMisses)];
-  const facts = useWeaknessFacts(verse, history.count, learner);
+  const facts = useWeaknessFacts(verse, history, learner);
   const reference = formatVerse(verse);
   const mostMissed = t('insights.mostMissed', { word: text.words[worst] ?? '' });
   return (
@@ -46,7 +46,7 @@ export const RankedCard = memo(function RankedCard({ verse, learner }: Props): R
       </Row>
       <VerseExcerpt
         verse={text}
-        {...excerptAround(worst, text.words.length, PHRASE_WORDS)}
+        {...excerptAround(text, worst, PHRASE_WORDS)}
         marked={[worst]}
         colour="slip"
       />

@@ -43,7 +43,7 @@ export function VerseInsightScreen({ navigation, route }: StackProps<'VerseInsig
   const verse = getVerse(route.params.surah, route.params.ayah);
   const standing = verseProgress(learner.progress, verse);
   const history = verseHistory(learner.progress, verse, historyStart(learner.now, learner.premium));
-  const facts = useWeaknessFacts(standing, history.count, learner);
+  const facts = useWeaknessFacts(standing, history, learner);
   const pages = useMistakePages(verse, history);
 
   function missedWord(index: number): ReactNode {

@@ -1,4 +1,10 @@
-import { isRecovered, weaknessOf, type VerseProgress } from '@ayah-grove/core/progress';
+import {
+  isRecovered,
+  weaknessOf,
+  FREE_HISTORY_DAYS,
+  type VerseHistory,
+  type VerseProgress,
+} from '@ayah-grove/core/progress';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill, ProgressBar, Row, Stack, StateBadge, Text } from '../../components';
@@ -24,10 +30,10 @@ interface WeaknessFacts {
   last: string;
 }
 
-/** A verse's record in words. `count` is how many of its mistakes the learner may see. */
+/** A verse's record in words. The score uses every mistake; the count, those in view. */
 export function useWeaknessFacts(
   verse: VerseProgress,
-  count: number,
+  { count, hidden }: VerseHistory,
   { now, today, dateAt }: LearnerState,
 ): WeaknessFacts {
   const { t } = useTranslation();
@@ -38,7 +44,10 @@ export function useWeaknessFacts(
     recovered,
     standing: recovered ? t('insights.recovered') : t(`common.verseState.${verse.state}`),
     score: t('insights.weakness', { score: score.toFixed(2) }),
-    mistakes: t('insights.mistakes', { count }),
+    mistakes:
+      hidden > 0
+        ? t('insights.recentMistakes', { count, days: FREE_HISTORY_DAYS })
+        : t('insights.mistakes', { count }),
     last: t('insights.last', { date: formatDate(dateAt(verse.lastMistakeAt ?? now), today) }),
   };
 }

@@ -1,14 +1,20 @@
 // Which words of a verse to show where the whole would be too long.
+import { pausesAfter, type Verse } from '@ayah-grove/core/quran';
 
 export interface Excerpt {
   from: number;
   to: number;
 }
 
-/** `length` words with one word in their middle, or as near it as the verse's ends allow. */
-export function excerptAround(wordIndex: number, wordCount: number, length: number): Excerpt {
-  const from = Math.max(0, Math.min(wordIndex - Math.floor(length / 2), wordCount - length));
-  return { from, to: Math.min(wordCount, from + length) - 1 };
+/** Up to `length` words around one word, without running over a pause sign. */
+export function excerptAround(verse: Verse, wordIndex: number, length: number): Excerpt {
+  let [from, to] = [wordIndex, wordIndex];
+  const hasRoom = (): boolean => to - from + 1 < length;
+  for (let step = 1; step < length; step++) {
+    if (hasRoom() && from > 0 && !pausesAfter(verse, from - 1)) from--;
+    if (hasRoom() && to < verse.words.length - 1 && !pausesAfter(verse, to)) to++;
+  }
+  return { from, to };
 }
 
 const SHOWN_WHOLE = 10;

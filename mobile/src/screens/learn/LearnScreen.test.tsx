@@ -25,7 +25,7 @@ it('suggests the first surahs that a beginner has not finished', async () => {
 it('gives each juz its verses, and says when a search finds nothing', async () => {
   await openLearn(await newAccount());
   await press('Juz', 'radio');
-  expect(screen.getByText('Al-Fatihah 1:1 – Al-Baqarah 2:141')).toBeOnTheScreen();
+  expect(screen.getByText('Al-Fatihah 1 – Al-Baqarah 141')).toBeOnTheScreen();
   await type('Search', '31');
   expect(screen.getByText('No juz found')).toBeOnTheScreen();
   await press('Clear search');
@@ -45,4 +45,17 @@ it('marks a surah as known, offers its revision, and takes it back', async () =>
   expect(await memorised()).toBe(7);
   await press('Undo');
   expect(await memorised()).toBe(0);
+});
+
+it("shows a plan's lessons as finished, weak or next on its path", async () => {
+  const account = await newAccount();
+  await addHistory(account, { surah: 114, misses: { 2: 5 } });
+  await openLearn(account);
+  await press('Juz', 'radio');
+  await type('Search', 'juz 30');
+  await press(/^Juz 30,/);
+  await press(/See all lessons/, 'link');
+  expect(screen.getByText('5 of 564 verses memorised')).toBeOnTheScreen();
+  expect(button(/^An-Nas 1–6\. About \d+ min\. Finished\. 1 weak verse$/)).toBeOnTheScreen();
+  expect(button(/^Al-Falaq 1–5\. About \d+ min\. Up next$/)).toBeOnTheScreen();
 });

@@ -91,7 +91,7 @@ export function PathScreen({ navigation, route }: StackProps<'Path'>): ReactNode
             title={
               isSurah
                 ? formatRange(lesson)
-                : t('learn.path.passage', { ...lesson, name: getSurah(lesson.surah).name })
+                : t('learn.passage', { ...lesson, name: getSurah(lesson.surah).name })
             }
             minutes={lessonMinutes(lesson, learner.profile.level)}
             weakVerses={

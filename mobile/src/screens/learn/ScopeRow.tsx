@@ -12,7 +12,7 @@ import {
   Touchable,
   useChoiceStyle,
 } from '../../components';
-import { formatPercent, formatScope, formatVerse } from '../../i18n';
+import { formatPercent, formatScope } from '../../i18n';
 import { themedStyles } from '../../theme';
 import type { Ticks } from './known';
 
@@ -65,9 +65,16 @@ export const ScopeRow = memo(function ScopeRow({
   const name = formatScope(scope);
   const percent = formatPercent(share);
   const verses = t('common.verses', { count: last - first + 1 });
+  const [start, end] = [refOf(first), refOf(last)];
+  const passage = {
+    name: getSurah(start.surah).name,
+    from: start.ayah,
+    lastName: getSurah(end.surah).name,
+    to: end.ayah,
+  };
   const note = surah
     ? t('learn.row.surah', { verses, meaning: surah.meaning })
-    : t('learn.row.juz', { first: formatVerse(refOf(first)), last: formatVerse(refOf(last)) });
+    : t(start.surah === end.surah ? 'learn.passage' : 'learn.row.juz', passage);
   return (
     <RowFrame
       label={t(`learn.row.${type}Spoken`, { name, number, note, percent })}
@@ -118,7 +125,7 @@ const useStyles = themedStyles(({ colours, lift, motion, radius, size, space }) 
   },
   fixed: { opacity: motion.pressOpacity / 2 },
   // The Arabic line is far taller than its letters.
-  arabic: { marginVertical: -space.sm },
+  arabic: { marginTop: -space.sm, marginBottom: -space.xs },
   progress: { marginTop: space.xs },
   bar: { flex: 1 },
 }));
