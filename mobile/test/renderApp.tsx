@@ -35,9 +35,9 @@ interface Options extends Partial<Services> {
   preferences?: Partial<Preferences>;
 }
 
-/** Lets every call to storage and the in-memory backend finish, and draws the result. */
+/** Lets every call to storage and the in-memory backend finish, and lists draw their rows. */
 export const settle = (): Promise<void> =>
-  act(() => new Promise<void>(done => setTimeout(done, 5)));
+  act(() => new Promise<void>(done => setTimeout(done, 60)));
 
 /** Mounts the whole app on stand-ins. Hand the result back in to open the same phone again. */
 export async function renderApp({

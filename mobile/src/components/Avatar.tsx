@@ -8,7 +8,7 @@ const LOOKS = [
   { fill: 'grove', tone: 'onBrand' },
   { fill: 'reward', tone: 'onReward' },
   { fill: 'action', tone: 'onSolid' },
-  { fill: 'night', tone: 'shine' },
+  { fill: 'well', tone: 'ink' },
 ] as const;
 
 interface Props {

@@ -15,7 +15,11 @@ interface Props extends ViewProps {
 export function Stack({ gap = 'md', align, justify, fill, style, ...rest }: Props): ReactNode {
   const styles = useStyles();
   const { space } = useTheme();
-  const flow = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
+  const flow = {
+    gap: gap === 'none' ? undefined : space[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View {...rest} style={[flow, fill && styles.fill, style]} />;
 }
 

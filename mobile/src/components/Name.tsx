@@ -12,4 +12,4 @@ export function Name({ children, style, ...rest }: TextProps & { children: strin
   );
 }
 
-const styles = StyleSheet.create({ name: { writingDirection: 'ltr', flexShrink: 1 } });
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

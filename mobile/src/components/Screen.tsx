@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,6 +50,7 @@ export function Screen({
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const route = useContext(NavigationRouteContext);
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const safe = {
     paddingTop: insets.top,
@@ -57,7 +59,11 @@ export function Screen({
     marginBottom: aboveTabs || dock ? 0 : insets.bottom,
   };
   return (
-    <View role="main" style={[styles.fill, { backgroundColor: colours[ground] }]}>
+    <View
+      role="main"
+      testID={route && `screen-${route.name}`}
+      style={[styles.fill, { backgroundColor: colours[ground] }]}
+    >
       {ground !== 'canvas' && <BrandBackdrop ground={ground} />}
       <KeyboardAvoidingView
         behavior="padding"
@@ -82,9 +88,11 @@ export function Screen({
         )}
         {dock ||
           (footer && (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
+            <Scroller bounces={false} style={styles.pinned}>
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            </Scroller>
           ))}
       </KeyboardAvoidingView>
     </View>
@@ -104,5 +112,7 @@ const useStyles = themedStyles(({ size, space }) => ({
     paddingBottom: space.xl,
   },
   spaced: { gap: space.lg },
+  // With large text a footer scrolls too, rather than taking the whole screen.
+  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   footer: { paddingTop: space.md, paddingBottom: space.lg },
 }));

@@ -17,7 +17,7 @@ interface Props {
 export function StarNumber({ value, arabic, side: base }: Props): ReactNode {
   const { colours, fontScale, size } = useTheme();
   const side = (base ?? size.avatar) * Math.min(fontScale, 1.5);
-  const fontSize = side * (value < 100 ? 0.35 : 0.3) * (arabic ? 1.25 : 1);
+  const fontSize = side * (value < 100 ? 0.35 : 0.29) * (arabic ? 1.42 : 1);
   return (
     <View style={[styles.frame, { width: side, height: side }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -29,7 +29,13 @@ export function Text({
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...(variant === 'naskh' && ARABIC)}
       {...rest}
-      style={[styles[variant], { color: colours[tone] }, centred && styles.centred, style]}
+      style={[
+        variant !== 'naskh' && styles.english,
+        styles[variant],
+        { color: colours[tone] },
+        centred && styles.centred,
+        style,
+      ]}
     />
   );
 }
@@ -37,4 +43,9 @@ export function Text({
 /** Tells screen readers, on a phone and on the web, to use an Arabic voice. */
 export const ARABIC = { accessibilityLanguage: 'ar', lang: 'ar' };
 
-const useStyles = themedStyles(({ type }) => ({ ...type, centred: { textAlign: 'center' } }));
+const useStyles = themedStyles(({ type }) => ({
+  ...type,
+  // Keeps a line that opens with an Arabic name from turning right to left.
+  english: { writingDirection: 'ltr' },
+  centred: { textAlign: 'center' },
+}));

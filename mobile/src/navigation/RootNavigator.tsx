@@ -12,6 +12,7 @@ import {
 import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { useSlice } from '../hooks/useStores';
 import { useTheme, type Theme } from '../theme';
+import { STACK_ROUTES, type Stage } from './routes';
 import { stackScreens, tabScreens } from './screens';
 import { TabBar } from './TabBar';
 import type { StackRoutes, TabRoutes } from './types';
@@ -20,23 +21,7 @@ import type { Invite } from './useInvite';
 const Root = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-type Stage = 'signedOut' | 'onboarding' | 'learning';
-
-/** Routes exist only in their stage, so leaving one takes its screens off the stack. */
-const STAGES: Partial<Record<keyof StackRoutes, Stage>> = {
-  Welcome: 'signedOut',
-  SignIn: 'signedOut',
-  Onboarding: 'onboarding',
-};
-
-const OPTIONS: Partial<Record<keyof StackRoutes, NativeStackNavigationOptions>> = {
-  Welcome: { animation: 'fade' },
-  Exercise: { gestureEnabled: false },
-  Summary: { animation: 'fade' },
-  Paywall: { animation: 'fade' },
-};
-
-const routesOf = <Name extends string>(screens: { [Route in Name]?: unknown }) =>
+const routesOf = <Name extends string>(screens: Record<Name, unknown>) =>
   Object.entries(screens) as [Name, ComponentType][];
 
 const navigationTheme = ({ colours, scheme }: Theme): NavigationTheme => ({
@@ -59,10 +44,9 @@ function Tabs({ first, invite }: { first: keyof TabRoutes; invite?: Invite }): R
     navigation.navigate('Join', { code: invite.code });
     invite.settle();
   }, [invite, navigation]);
-  if (routesOf(tabScreens).length === 0) return null;
   return (
     <Tab.Navigator
-      initialRouteName={first in tabScreens ? first : undefined}
+      initialRouteName={first}
       tabBar={props => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
@@ -98,9 +82,14 @@ export function RootNavigator({ invite }: { invite?: Invite }): ReactNode {
           </Root.Screen>
         )}
         {routesOf(stackScreens)
-          .filter(([name]) => (STAGES[name] ?? 'learning') === stage)
+          .filter(([name]) => STACK_ROUTES[name].stage === stage)
           .map(([name, screen]) => (
-            <Root.Screen key={name} name={name} component={screen} options={OPTIONS[name]} />
+            <Root.Screen
+              key={name}
+              name={name}
+              component={screen}
+              options={STACK_ROUTES[name].options}
+            />
           ))}
       </Root.Navigator>
     </NavigationContainer>

@@ -4,15 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components';
 import { themedStyles } from '../theme';
+import { TAB_ROUTES } from './routes';
 import type { TabRoutes } from './types';
-
-const ICONS = {
-  Home: 'home',
-  Learn: 'book',
-  Insights: 'bulb',
-  Groups: 'people',
-  Leaderboard: 'trophy',
-} as const satisfies Record<keyof TabRoutes, string>;
 
 /** Five labels fit a small phone up to this size. Past it, iOS enlarges a tab that is held. */
 const GROWTH_LIMIT = 1.3;
@@ -25,6 +18,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
+          const { icon } = TAB_ROUTES[name];
           const label = t(`common.tabs.${name}`);
           const active = index === state.index;
           const tone = active ? 'actionInk' : 'inkSoft';
@@ -44,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               style={styles.tab}
             >
               <View style={[styles.lozenge, active && styles.active]}>
-                <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
+                <Icon name={active ? icon : `${icon}-outline`} tone={tone} />
               </View>
               <Text variant="tab" tone={tone} maxFontSizeMultiplier={GROWTH_LIMIT}>
                 {label}
@@ -65,6 +59,7 @@ const useStyles = themedStyles(({ colours, radius, size, space }) => ({
     width: '100%',
     maxWidth: size.column,
     minHeight: size.tabBar,
+    paddingHorizontal: space.xs,
   },
   tab: {
     flexGrow: 1,

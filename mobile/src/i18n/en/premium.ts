@@ -1,7 +1,7 @@
 export const premium = {
   name: 'Ayah Grove Premium',
   title: 'Learn without limits',
-  limitReached: "You have used today's {{count}} free lessons. More open tomorrow.",
+  limitReached: "You have used today's {{count}} free lessons.\nMore open tomorrow.",
   lessons: {
     title: 'Unlimited lessons',
     detail: 'Go past {{count}} lessons a day',

@@ -122,5 +122,5 @@ const useStyles = themedStyles(({ colours, radius, size, space }) => ({
     borderColor: colours.grove,
     backgroundColor: colours.forest,
   },
-  price: { paddingBottom: space.xs },
+  price: { paddingVertical: space.xs },
 }));
