@@ -11,20 +11,29 @@ const LOOKS = {
   given: { icon: 'close', tone: 'slipInk' },
 } as const;
 
+interface Props {
+  mistake: WordMistake;
+  /** On a tinted ground the two words stand on plain panels. */
+  onWash?: boolean;
+  /** By word, where they are at hand. That saves searching the text for them. */
+  readings?: ReadonlyMap<string, string>;
+}
+
 function Answer({
   kind,
-  word,
+  mistake,
   onWash,
-}: {
-  kind: keyof typeof LOOKS;
-  word: string;
-  onWash?: boolean;
-}): ReactNode {
+  readings,
+}: Props & { kind: keyof typeof LOOKS }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { showTransliteration } = usePreferences();
+  const word = mistake[kind];
   // Typed text has no reading, and may hold letters that the Quran's font lacks.
-  const reading = useMemo(() => readingOf(word), [word]);
+  const reading = useMemo(
+    () => (readings ? readings.get(word) : readingOf(word)),
+    [readings, word],
+  );
   const { icon, tone } = LOOKS[kind];
   return (
     <Stack
@@ -52,17 +61,11 @@ function Answer({
   );
 }
 
-interface Props {
-  mistake: WordMistake;
-  /** On a tinted ground the two words stand on plain panels. */
-  onWash?: boolean;
-}
-
-export function ExpectedAndGiven({ mistake, onWash }: Props): ReactNode {
+export function ExpectedAndGiven(props: Props): ReactNode {
   return (
     <Row wrap gap="sm" align="stretch">
-      <Answer kind="expected" word={mistake.expected} onWash={onWash} />
-      <Answer kind="given" word={mistake.given} onWash={onWash} />
+      <Answer kind="expected" {...props} />
+      <Answer kind="given" {...props} />
     </Row>
   );
 }

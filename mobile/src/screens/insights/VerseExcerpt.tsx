@@ -29,7 +29,7 @@ export function VerseExcerpt({ marked, colour, ...words }: Props): ReactNode {
 const useStyles = themedStyles(({ radius, size, space }) => ({
   strip: {
     padding: space.sm,
-    paddingTop: 0,
+    paddingTop: space.xs,
     borderRadius: radius.tile,
     borderWidth: size.hairline,
   },

@@ -61,6 +61,8 @@ export function VerseInsightScreen({ navigation, route }: StackProps<'VerseInsig
 
   return (
     <Screen
+      // It may hold only text, and a keyboard must still be able to scroll it.
+      scrollProps={{ tabIndex: 0 }}
       header={
         <Header
           title={formatVerse(verse)}

@@ -43,7 +43,7 @@ export function PathScreen({ navigation, route }: StackProps<'Path'>): ReactNode
     if (hasScrolled.current) return;
     hasScrolled.current = true;
     list.current?.scrollToOffset({
-      offset: Math.max(0, current - 1.5) * stepHeight,
+      offset: Math.max(0, current - 1) * stepHeight,
       animated: false,
     });
   }

@@ -66,7 +66,13 @@ export function PathStep({
   const weak = weakVerses > 0 && t('learn.path.weak', { count: weakVerses });
   const words = !onLeft && styles.fromRight;
   return (
-    <View style={[LEFT_TO_RIGHT, styles.step, { height, paddingHorizontal: inset - haloRadius }]}>
+    <View
+      style={[
+        LEFT_TO_RIGHT,
+        styles.step,
+        { height, [onLeft ? 'paddingLeft' : 'paddingRight']: inset - haloRadius },
+      ]}
+    >
       {line !== '' && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width={width} height={height}>
