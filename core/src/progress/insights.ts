@@ -1,5 +1,5 @@
 import type { VerseRef } from '../quran/structure';
-import type { Mistake } from './mistakes';
+import { RECENT_MISTAKES, type Mistake } from './mistakes';
 import type { Progress } from './progress';
 import { verseProgress } from './standing';
 import { tallyMisses, weaknessOf, type VerseProgress } from './verse';
@@ -33,10 +33,14 @@ export const insightsOf = (progress: Progress, now: number, since: number): Rank
 export const isRecovered = (verse: VerseProgress): boolean =>
   verse.mistakeCount > 0 && verse.state === 'memorised';
 
+/** Where the visible history runs past the mistakes that a phone keeps, the full counts stand. */
+const showsAll = ({ mistakes }: Progress, since: number): boolean =>
+  since === 0 || (mistakes[RECENT_MISTAKES - 1]?.createdAt ?? 0) >= since;
+
 /** All mistakes ever made, and how many of them lie before `since`. */
 export function mistakeTotals(progress: Progress, since: number): { ever: number; hidden: number } {
   const ever = progress.answered.reduce((sum, verse) => sum + (verse?.mistakeCount ?? 0), 0);
-  if (since === 0) return { ever, hidden: 0 };
+  if (showsAll(progress, since)) return { ever, hidden: 0 };
   return { ever, hidden: ever - progress.mistakes.filter(made => made.createdAt >= since).length };
 }
 
@@ -54,7 +58,8 @@ export function verseHistory(progress: Progress, ref: VerseRef, since: number): 
   const mistakes = progress.mistakes.filter(
     ({ surah, ayah, createdAt }) => ayah === ref.ayah && surah === ref.surah && createdAt >= since,
   );
-  const count = since === 0 ? verse.mistakeCount : mistakes.length;
-  const wordMisses = since === 0 ? verse.wordMisses : tallyMisses([], mistakes);
+  const all = showsAll(progress, since);
+  const count = all ? verse.mistakeCount : mistakes.length;
+  const wordMisses = all ? verse.wordMisses : tallyMisses([], mistakes);
   return { mistakes, count, wordMisses, hidden: verse.mistakeCount - count };
 }

@@ -57,6 +57,16 @@ describe('Insights', () => {
   });
 });
 
+test('a week of more mistakes than a phone keeps is not called older than a week', () => {
+  const progress = replay([
+    sessionOf({ outcomes: [wrong(1, 2)] }),
+    sessionOf({ at: NOON + DAY, outcomes: times(500, wrong(1, 1, [0, 1, 2, 3])) }),
+  ]);
+  const since = historyStart(NOON + DAY, false);
+  expect(mistakeTotals(progress, since)).toEqual({ ever: 2001, hidden: 0 });
+  expect(verseHistory(progress, { surah: 1, ayah: 2 }, since).count).toBe(1);
+});
+
 describe('the revision queue', () => {
   test('holds weak verses, then newly memorised ones, then due ones oldest first', () => {
     const progress = replay([
