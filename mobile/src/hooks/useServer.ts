@@ -14,6 +14,7 @@ import { useStores } from './useStores';
 export function useServerData<Name extends RouteName>(
   name: Name,
   request: RequestOf<Name>,
+  refetchInterval?: number,
 ): UseQueryResult<ReplyOf<Name>, ApiError> {
   const { account, queries } = useStores();
   return useQuery<ReplyOf<Name>, ApiError>(
@@ -21,6 +22,7 @@ export function useServerData<Name extends RouteName>(
       queryKey: [name, request],
       queryFn: () => account.getState().call(name, request),
       enabled: useIsFocused(),
+      refetchInterval,
     },
     queries,
   );

@@ -1,4 +1,4 @@
-import { nextQuestion } from '@ayah-grove/core/lesson';
+import { isRunFinished } from '@ayah-grove/core/lesson';
 import {
   beginSession,
   MINUTE,
@@ -28,13 +28,11 @@ export interface SessionRecorder {
   addAnswer(study: Study, outcome: Outcome): Study;
 }
 
-export const isFinished = (study: Study): boolean => nextQuestion(study.run) === undefined;
-
 function withStudy(unfinished: readonly Study[], study: Study): readonly Study[] {
   const { run } = study;
   if (run.kind !== 'lesson' || run.outcomes.length === 0) return unfinished;
   const others = unfinished.filter(other => other.run.id !== run.id);
-  return isFinished(study) ? others : [study, ...others].slice(0, UNFINISHED_KEPT);
+  return isRunFinished(run) ? others : [study, ...others].slice(0, UNFINISHED_KEPT);
 }
 
 export function createSessionRecorder(
@@ -92,7 +90,7 @@ export function createSessionRecorder(
         run: { ...study.run, outcomes: [...study.run.outcomes, outcome] },
         before: seen ? study.before : [...study.before, { surah, ayah, state }],
       };
-      const place = { first: study.run.outcomes.length === 0, last: isFinished(answered) };
+      const place = { first: study.run.outcomes.length === 0, last: isRunFinished(answered.run) };
       const at = clock.now();
       return record(answered, { from: at, at }, (session, moment) =>
         recordAnswer(session, outcome, place, moment),

@@ -1,4 +1,4 @@
-import { revisionSeconds, type Lesson } from '@ayah-grove/core/lesson';
+import { isRunFinished, revisionSeconds, type Lesson } from '@ayah-grove/core/lesson';
 import {
   lessonsLeft,
   readStopwatch,
@@ -17,7 +17,7 @@ import type { LearnerState } from './learnerStore';
 import { sealed, type Study } from './ledger';
 import type { LedgerState } from './ledgerStore';
 import { unfinishedStudyOf } from './nextLesson';
-import { createSessionRecorder, isFinished } from './sessionRecorder';
+import { createSessionRecorder } from './sessionRecorder';
 import type { SyncState } from './syncStore';
 
 /** The most active time that killing the app can cost. */
@@ -59,7 +59,7 @@ export function createStudyStore(
       if (!stopwatch) return;
       const reading = readStopwatch(stopwatch, clock.monotonic(), touched);
       stopwatch = reading.stopwatch;
-      if (reading.seconds === 0 || !current || isFinished(current)) return;
+      if (reading.seconds === 0 || !current || isRunFinished(current.run)) return;
       set({ current: recorder.addSeconds(current, reading.seconds, reading.endedAgo) });
     }
 
@@ -110,10 +110,10 @@ export function createStudyStore(
       answer(outcome, position) {
         countTime(true);
         const { current } = get();
-        if (current?.run.outcomes.length !== position || isFinished(current)) return;
+        if (current?.run.outcomes.length !== position || isRunFinished(current.run)) return;
         const answered = recorder.addAnswer(current, outcome);
         set({ current: answered });
-        if (isFinished(answered)) seal();
+        if (isRunFinished(answered.run)) seal();
       },
 
       attend() {

@@ -9,7 +9,7 @@ import { formatNumber, formatWeekday } from '../../i18n';
 import { useTheme } from '../../theme';
 
 /** Room above and below the bars for their labels, as a share of the tallest bar. */
-const LABEL_ROOM = 0.3;
+const LABEL_ROOM = 0.1;
 const BAR_WIDTH_SHARE = 0.5;
 
 interface Props {
@@ -40,11 +40,14 @@ export function WeekCard({ days, today, goal }: Props): ReactNode {
   function drawBar({ bar }: BarChartRenderBarProps): ReactNode {
     const day = data[bar.dataIndex];
     if (!day) return null;
+    // The chart keeps room at its left for an axis that is not shown, so the columns are set here.
+    const column = width / data.length;
+    const middle = (bar.dataIndex + 0.5) * column;
     const height = Math.max(bar.height, size.barThin);
     const { fontFamily, fontSize } = day.date === today ? type.tag : type.note;
     const fill = day.date === today ? colours.ink : colours.inkSoft;
     const label = {
-      x: bar.x + bar.width / 2,
+      x: middle,
       textAnchor: 'middle',
       fontFamily,
       fontSize,
@@ -54,9 +57,9 @@ export function WeekCard({ days, today, goal }: Props): ReactNode {
     return (
       <G key={bar.key}>
         <Rect
-          x={bar.x}
+          x={middle - (column * BAR_WIDTH_SHARE) / 2}
           y={bar.baselineY - height}
-          width={bar.width}
+          width={column * BAR_WIDTH_SHARE}
           height={height}
           rx={Math.min(size.barThin, height / 2)}
           fill={day.met ? colours.reward : studied}
@@ -95,7 +98,6 @@ export function WeekCard({ days, today, goal }: Props): ReactNode {
             width={width}
             height={size.ring}
             yDomain={[-LABEL_ROOM * tallest, (1 + LABEL_ROOM) * tallest]}
-            barWidthRatio={BAR_WIDTH_SHARE}
             showXAxisLabels={false}
             showYAxisLabels={false}
             showHorizontalGridLines={false}
