@@ -17,6 +17,16 @@ import { count, date, goalMin, id, instant } from './fields';
 /** The day the clocks go back. */
 const LONGEST_DAY_SECONDS = (25 * HOUR) / SECOND;
 
+/** Only a session's first fault is reported, and describing a million more would take seconds. */
+const upToFirstFault = <Item extends z.ZodType>(items: z.ZodArray<Item>) =>
+  z
+    .preprocess(given => {
+      if (!Array.isArray(given)) return given;
+      const fault = given.findIndex(item => !z.validate(items.element, item));
+      return fault === -1 ? given : given.slice(0, fault + 1);
+    }, items)
+    .nonoptional();
+
 const word = z.string().overwrite(storableWord);
 
 const answer = z.object({
@@ -24,7 +34,7 @@ const answer = z.object({
   ayah: z.int(),
   type: z.enum(EXERCISE_TYPES),
   correct: z.boolean(),
-  mistakes: z.array(z.object({ wordIndex: count, expected: word, given: word })),
+  mistakes: upToFirstFault(z.array(z.object({ wordIndex: count, expected: word, given: word }))),
   answeredAt: instant,
   date,
 });
@@ -48,9 +58,11 @@ export const session = z.object({
   startedAt: instant,
   endedAt: instant,
   days: z.array(slice).max(MAX_SESSION_DATES, `A session spans at most ${MAX_SESSION_DATES} dates`),
-  answers: z
-    .array(answer)
-    .max(MAX_SESSION_ANSWERS, `A session holds at most ${MAX_SESSION_ANSWERS} answers`),
+  answers: upToFirstFault(
+    z
+      .array(answer)
+      .max(MAX_SESSION_ANSWERS, `A session holds at most ${MAX_SESSION_ANSWERS} answers`),
+  ),
 }) satisfies z.ZodType<Session>;
 
 /** The first thing in a well-formed session that cannot have happened. */
@@ -87,7 +99,7 @@ export function checkSession(upload: unknown): { session: Session } | { reason: 
   const parsed = session.safeParse(upload);
   if (!parsed.success) {
     const [issue] = parsed.error.issues;
-    return { reason: `${issue?.message} (${issue?.path.join('.')})` };
+    return { reason: `${issue?.message} (${issue?.path.join('.') || 'session'})` };
   }
   const reason = impossibility(parsed.data);
   return reason === undefined ? { session: parsed.data } : { reason };
