@@ -51,6 +51,10 @@ export async function buildServer(
     throw new Refused('not_found');
   });
   acceptOnlyPlainJson(app);
+  // A connection kept alive after its last reply would hold up a shutdown for over a minute.
+  app.addHook('onSend', async (_, reply) => {
+    if (!app.server.listening) reply.header('connection', 'close');
+  });
 
   await app.register(helmet);
   await app.register(cors, {

@@ -10,7 +10,9 @@ export function serveHealth(app: FastifyInstance, db: Db): void {
     summary: 'Whether the server can reach its database',
     response: { 200: health, 503: health },
   };
-  app.get('/health', { schema, logLevel: 'warn' }, async (request, reply) => {
+  // A balancer shares its address with the traffic it forwards, and would read a 429 as ill health.
+  const config = { rateLimit: false } as const;
+  app.get('/health', { schema, config, logLevel: 'warn' }, async (request, reply) => {
     try {
       await db.execute(sql`select 1`);
       return { status: 'ok' };

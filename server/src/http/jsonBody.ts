@@ -6,8 +6,8 @@ export const BODY_LIMIT = 64 * 1024;
 
 /** A mistake, the deepest thing in any request, lies seven levels down. */
 const DEEPEST = 16;
-/** Real sessions fill the largest sync with under 600,000 values. */
-const MOST_VALUES = 750_000;
+/** Real sessions fill the largest sync with under 750,000 values. */
+const MOST_VALUES = 900_000;
 
 /** Megabytes of brackets or commas take seconds to parse, so they are counted first. */
 function shapeRefusal(json: string): Refused | undefined {
@@ -19,8 +19,10 @@ function shapeRefusal(json: string): Refused | undefined {
     if (character === '"') inString = !inString;
     else if (inString) at += Number(character === '\\');
     else if (character === ']' || character === '}') depth--;
-    else if (character === '[' || character === '{') depth++;
-    else if (character === ',') values++;
+    else if (character === '[' || character === '{' || character === ',') {
+      values++;
+      if (character !== ',') depth++;
+    }
     if (depth > DEEPEST) return new Refused('invalid_request', 'The body is nested too deeply');
     if (values > MOST_VALUES) return new Refused('too_large');
   }
