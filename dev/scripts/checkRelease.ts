@@ -1,7 +1,8 @@
 // Exports the production app for both phones, and fails if development or test code is in it.
-import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { exportApp } from './expo';
 import { releaseFaults } from './releaseFaults';
 
@@ -14,7 +15,10 @@ try {
   const flags = [...PLATFORMS.flatMap(platform => ['--platform', platform]), '--source-maps'];
   // Hermes ships no compiler for Linux on Arm.
   if (process.platform === 'linux' && process.arch !== 'x64') flags.push('--no-bytecode');
-  await exportApp('mobile', folder, flags);
+  // Metro caches the server's address with the code, so this one must stay out of the usual cache.
+  const TMPDIR = fileURLToPath(new URL('../../node_modules/.cache/release', import.meta.url));
+  await mkdir(TMPDIR, { recursive: true });
+  await exportApp('mobile', folder, flags, { TMPDIR, EXPO_PUBLIC_API_URL: 'https://example.com' });
 
   const { fileMetadata } = await readJson('metadata.json');
   for (const platform of PLATFORMS) {

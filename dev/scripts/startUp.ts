@@ -44,11 +44,11 @@ export async function supervise(main: (defer: Defer) => Promise<void>): Promise<
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
   });
   try {
-    await Promise.race([main(stop => stops.unshift(stop)), signalled]);
+    await Promise.race([main(stop => stops.push(stop)), signalled]);
   } catch (error) {
     console.error(rootCause(error as Error).message);
     process.exitCode = 1;
   }
-  for (const stop of stops) await stop();
+  while (stops.length > 0) await stops.pop()?.();
   process.exit();
 }

@@ -17,7 +17,7 @@ export const groups = {
   join: {
     title: 'Join with code',
     label: 'Invite code',
-    hint: '{{count}} letters and digits. You can paste the invite link too.',
+    hint: '{{count}} letters and digits, or a pasted invite link',
     find: 'Find group',
     confirm: 'Join group',
     open: 'Open group',
@@ -28,7 +28,9 @@ export const groups = {
     code: 'Invite code',
     share: 'Share invite',
     shareFailed: 'Sharing did not open. You can still pass on the code.',
-    message: 'Join {{name}} on Ayah Grove with the code {{code}}, or open {{link}}',
+    // The link comes before the name, so that no name can be taken for it when this is pasted.
+    message:
+      'Learn the Quran with me on Ayah Grove: {{link}}\n\nJoin {{name}} with the code {{code}}.',
     alone: 'Only you so far. Whoever joins with the invite appears here.',
   },
   board: {

@@ -1,6 +1,7 @@
 import type { BoardRow, Group } from '@ayah-grove/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Avatar,
   FieldError,
@@ -35,13 +36,13 @@ export function Board({ group, ownId, onRemove }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Stack gap="sm">
-      <Row aria-hidden style={styles.legend}>
+      <View aria-hidden style={styles.legend}>
         <Figures
           minutes={t('groups.board.minutes')}
           streak={t('groups.board.streak')}
           xp={t('groups.board.xp')}
         />
-      </Row>
+      </View>
       <RowGroup>
         {group.members.map(member => (
           <Member
@@ -60,7 +61,7 @@ export function Board({ group, ownId, onRemove }: Props): ReactNode {
 function Figures(texts: Record<(typeof FIGURES)[number]['name'], string>): ReactNode {
   const styles = useStyles();
   return (
-    <Row wrap gap="none" style={styles.figures}>
+    <View style={styles.run}>
       {FIGURES.map(({ name, icon, tone }) => (
         <Row key={name} gap="xs">
           <Icon name={icon} tone={tone} size="iconSmall" />
@@ -69,7 +70,7 @@ function Figures(texts: Record<(typeof FIGURES)[number]['name'], string>): React
           </Text>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -118,12 +119,12 @@ function Member({ groupId, member, isMe, onRemove }: MemberProps): ReactNode {
         <Row fill accessible role="img" aria-label={spoken}>
           {!largeText && <Avatar name={name} />}
           <Stack fill gap="xs">
-            <Row wrap gap="none" align="baseline" style={styles.naming}>
+            <View style={[styles.run, styles.naming]}>
               <Name>{name}</Name>
               <Text variant="note" tone="inkSoft">
                 {tags.join(' · ')}
               </Text>
-            </Row>
+            </View>
             <Figures
               minutes={t('common.min', { count: minutesToday })}
               streak={formatNumber(streak)}
@@ -133,15 +134,15 @@ function Member({ groupId, member, isMe, onRemove }: MemberProps): ReactNode {
         </Row>
         {!isMe && control}
       </Row>
-      {nudge.error && <FieldError message={failureMessage(nudge.error.code)} />}
+      {nudge.error && !onRemove && <FieldError message={failureMessage(nudge.error.code)} />}
     </Stack>
   );
 }
 
 const useStyles = themedStyles(({ colours, space }) => ({
   legend: { paddingHorizontal: space.xs, paddingTop: space.xs },
-  figures: { flexShrink: 1, columnGap: space.md },
+  run: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   member: { padding: space.md },
-  naming: { columnGap: space.sm },
+  naming: { alignItems: 'baseline', columnGap: space.sm },
   remove: { backgroundColor: colours.slipWash },
 }));

@@ -25,9 +25,9 @@ export function RankRow({ rank, displayName: name, xp, isMe }: LeaderboardRow): 
           )}
         </Stack>
         {!largeText && <Avatar name={name} />}
-        <Row fill wrap gap="none" justify="space-between" style={styles.words}>
+        <Row fill wrap={largeText} gap="sm" justify="space-between" style={styles.words}>
           <Name>{name}</Name>
-          <Text variant="tag" tone="rewardInk">
+          <Text variant="tag" tone="rewardInk" style={styles.xp}>
             {t('common.xp', { count: xp })}
           </Text>
         </Row>
@@ -39,6 +39,7 @@ export function RankRow({ rank, displayName: name, xp, isMe }: LeaderboardRow): 
 const useStyles = themedStyles(({ colours, size, space }) => ({
   card: { padding: space.sm, paddingRight: space.lg },
   own: { borderWidth: size.hairline, borderColor: colours.action },
+  xp: { flexShrink: 0 },
   rank: { minWidth: size.avatar },
-  words: { columnGap: space.sm, paddingLeft: space.xs },
+  words: { paddingLeft: space.xs },
 }));
