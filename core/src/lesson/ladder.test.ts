@@ -4,6 +4,7 @@ import {
   lessonAt,
   lessonQuestions,
   nextQuestion,
+  verseBefore,
   type GapQuestion,
   type Question,
   type TileQuestion,
@@ -25,8 +26,8 @@ const offered = (question: Question): string[] =>
     ? question.gaps.flatMap(gap => gap.options)
     : question.phrases.flatMap(phrase => phrase.tiles);
 
-const cueOf = ({ surah, ayah, cue }: Question): string[] =>
-  cue ? getVerse(surah, ayah - 1).words.slice(cue.from, cue.to + 1) : [];
+const cueOf = ({ cue, ...ref }: Question): string[] =>
+  cue ? verseBefore(ref)!.words.slice(cue.from, cue.to + 1) : [];
 
 const BEGINNER = { level: 'beginner', seed: 1 } as const;
 
@@ -141,8 +142,14 @@ describe('cues', () => {
     expect(ladderOf({ surah: 114, ayah: 2 }, BEGINNER)[2].cue?.to).toBe(2);
   });
 
-  it('are left out for a first verse, and where the whole verse before is in the answer', () => {
-    expect(ladderOf({ surah: 112, ayah: 1 }, BEGINNER)[0].cue).toBeUndefined();
+  it('come from the heading for a first verse', () => {
+    expect(cueOf(ladderOf({ surah: 55, ayah: 1 }, BEGINNER)[0])).toEqual(
+      getVerse(1, 1).words.slice(0, 2),
+    );
+  });
+
+  it('are left out where nothing comes before, and where the whole verse before is in the answer', () => {
+    expect(ladderOf({ surah: 9, ayah: 1 }, BEGINNER)[0].cue).toBeUndefined();
     expect(ladderOf({ surah: 102, ayah: 4 }, BEGINNER)[2].cue).toBeUndefined();
   });
 });

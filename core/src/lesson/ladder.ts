@@ -7,7 +7,7 @@ import { blanksFor, gapCount, type Blank } from './gaps';
 import { phraseSpans } from './phrases';
 import type { Question } from './question';
 import { seeded } from './random';
-import type { Span } from './spans';
+import { holds, type Span } from './spans';
 import { tilesFor } from './tiles';
 import { lettersOf, readingOf, tokensOf, type Token } from './tokens';
 import { twinOf } from './twins';
@@ -40,7 +40,7 @@ function spansAt({ surah, ayah, step, aim }: Ask, level: Level): Span[] {
   const start = verse.words.length === 1 || aim.includes(0) ? 0 : 1;
   const spans = phraseSpans(verse, start, level);
   if (step === 'whole_verse') return spans;
-  return spans.filter(({ from, to }) => aim.some(index => from <= index && index <= to));
+  return spans.filter(span => aim.some(index => holds(span, index)));
 }
 
 function promptOf(ask: Ask, onOffer: Token[]): Omit<Question, 'type'> {

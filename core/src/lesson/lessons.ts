@@ -9,7 +9,7 @@ import {
   type Scope,
   type VerseRef,
 } from '../quran/structure';
-import { cheapestCut, indexesOf } from './spans';
+import { cheapestCut, holds, indexesOf } from './spans';
 
 /** A few verses of one surah, `from` and `to` included. */
 export interface Lesson {
@@ -61,7 +61,7 @@ export function lessonsOf(scope: Scope): Lesson[] {
 }
 
 export function lessonAt({ surah, ayah }: VerseRef): Lesson {
-  const lesson = surahLessons(surah).find(({ from, to }) => from <= ayah && ayah <= to);
+  const lesson = surahLessons(surah).find(span => holds(span, ayah));
   if (!lesson) throw new RangeError(`There is no verse ${surah}:${ayah}`);
   return lesson;
 }

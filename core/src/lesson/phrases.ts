@@ -3,8 +3,11 @@ import { pausesAfter, type Verse } from '../quran';
 import { cheapestCut, type Span } from './spans';
 import { shapeOf } from './wordShape';
 
-const MOST_WORDS = 8;
-const IDEAL_WORDS: Record<Level, number> = { beginner: 5, intermediate: 6, maintaining: 7 };
+const WORDS: Record<Level, { ideal: number; most: number }> = {
+  beginner: { ideal: 4.5, most: 6 },
+  intermediate: { ideal: 5.5, most: 7 },
+  maintaining: { ideal: 6.5, most: 8 },
+};
 
 // Words that lean on the next one, so that a phrase ending on them would hang in the air.
 const PARTICLE =
@@ -22,10 +25,10 @@ function costOfCut(verse: Verse, index: number): number {
 /** Cuts a verse, from word `from` on, where a reciter would breathe. */
 export function phraseSpans(verse: Verse, from: number, level: Level): Span[] {
   const cuts = verse.words.map((_, index) => costOfCut(verse, index));
-  return cheapestCut({ from, to: cuts.length - 1 }, MOST_WORDS, (first, last) => {
+  return cheapestCut({ from, to: cuts.length - 1 }, WORDS[level].most, (first, last) => {
     const loneWord = first === last ? 40 : 0;
     const runsOn = cuts.indexOf(0, first) < last ? 15 : 0;
-    const offIdeal = (last - first + 1 - IDEAL_WORDS[level]) ** 2;
+    const offIdeal = (last - first + 1 - WORDS[level].ideal) ** 2;
     return (cuts[last] ?? 0) + offIdeal + loneWord + runsOn;
   });
 }

@@ -17,7 +17,7 @@ export interface Phrase extends Span {
 }
 
 interface Prompt extends VerseRef {
-  /** The words to show of the verse before. None for a first verse, or if all would tell. */
+  /** The words to show of `verseBefore`. None if there is no such verse, or all of it would tell. */
   cue: Span | undefined;
   /** Whether it brings back a word missed earlier in the run. */
   isReplay: boolean;

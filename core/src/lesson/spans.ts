@@ -4,6 +4,8 @@ export interface Span {
   to: number;
 }
 
+export const holds = ({ from, to }: Span, index: number): boolean => from <= index && index <= to;
+
 export const indexesOf = ({ from, to }: Span): number[] =>
   Array.from({ length: to - from + 1 }, (_, offset) => from + offset);
 

@@ -2,6 +2,7 @@ import type { Outcome, WordMistake } from '../progress';
 import { getVerse } from '../quran';
 import { isRightWord, outcomeOf } from './marking';
 import type { Phrase, TileQuestion } from './question';
+import { holds } from './spans';
 
 /** An answer to Complete the Verse, from untouched to marked. */
 export interface TileAnswer {
@@ -42,6 +43,15 @@ export function phraseOf({ question, part }: TileAnswer): Phrase {
 export function tilesToGo(answer: TileAnswer): number {
   const { from, to } = phraseOf(answer);
   return to - from + 1 - answer.tray.length;
+}
+
+/** The mistake made in one phrase, if any. */
+export function mistakeIn(
+  { question, mistakes }: TileAnswer,
+  part: number,
+): WordMistake | undefined {
+  const phrase = question.phrases[part];
+  return phrase && mistakes.find(({ wordIndex }) => holds(phrase, wordIndex));
 }
 
 const nextPhrase = (answer: TileAnswer): TileAnswer => ({

@@ -2,7 +2,7 @@
 import type { Level } from '../../progress';
 import { wordsOf } from '../../quran';
 import { SURAH_COUNT, VERSE_COUNT, scopeSpan, verseId } from '../../quran/structure';
-import { lessonQuestions, lessonsOf, versesOf, type Gap, type Lesson } from '..';
+import { lessonQuestions, lessonsOf, verseBefore, versesOf, type Gap, type Lesson } from '..';
 import { indexesOf } from '../spans';
 
 export const ALL_LESSONS: Lesson[] = indexesOf({ from: 1, to: SURAH_COUNT }).flatMap(number =>
@@ -59,7 +59,7 @@ export function sightsOf(lesson: Lesson, level: Level, seed: number): Sight[] {
       shown: seen.filter(Boolean),
       before: seen[gap.wordIndex - 1] ?? '',
       after: seen[gap.wordIndex + 1] ?? '',
-      cue: cue ? wordsOf(id - 1).slice(cue.from, cue.to + 1) : [],
+      cue: cue ? verseBefore(question)!.words.slice(cue.from, cue.to + 1) : [],
       otherOptions: gaps.flatMap(other => (other === gap ? [] : other.options)),
       nearEndings: [id - 1, id + 1].flatMap(near => QURAN[near]?.slice(-1) ?? []),
       inLesson,

@@ -23,6 +23,7 @@ export const lesson = {
     check: 'Check',
     after: 'After verse {{ayah}}',
     within: 'From verse {{ayah}}',
+    basmala: 'After the basmala',
     surahStart: 'The first verse of the surah',
   },
   gap: {
@@ -38,8 +39,8 @@ export const lesson = {
     useOptions: 'Show options',
     field: 'The missing word, in Arabic',
     hint: {
-      empty: 'Type the word, or choose it below.',
-      not_arabic: 'Use Arabic letters, or choose the word below.',
+      empty: 'Type the word, or choose below.',
+      not_arabic: 'Type in Arabic, or choose below.',
     },
   },
   tiles: {
@@ -62,8 +63,6 @@ export const lesson = {
       title: 'Almost there',
       note: 'That part was right. An earlier slip saves this verse for revision.',
     },
-    expected: 'Expected',
-    given: 'You gave',
     mixUp: 'Your word belongs to a look-alike verse, {{verse}}.',
     spoken: 'Expected {{expected}}. You gave {{given}}.',
   },

@@ -7,21 +7,23 @@ interface Props {
   verse: Verse;
   /** Leaves out the transliteration, which would give a covered verse away. */
   meaningOnly?: boolean;
-  centred?: boolean;
+  /** Small and centred, under the basmala. */
+  asCaption?: boolean;
 }
 
 /** A verse as recited and in English, each if the learner has it on. */
-export function LatinLines({ verse, meaningOnly, centred }: Props): ReactNode {
+export function LatinLines({ verse, meaningOnly, asCaption }: Props): ReactNode {
   const { showTransliteration, showTranslation } = usePreferences();
+  const look = asCaption ? ({ variant: 'note', centred: true } as const) : undefined;
   return (
     <>
       {showTransliteration && !meaningOnly && (
-        <Text tone="rewardInk" centred={centred}>
+        <Text tone="rewardInk" {...look}>
           {verse.transliteration}
         </Text>
       )}
       {showTranslation && (
-        <Text tone="inkSoft" centred={centred}>
+        <Text tone="inkSoft" {...look}>
           {verse.translation}
         </Text>
       )}

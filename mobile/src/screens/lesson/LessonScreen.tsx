@@ -1,6 +1,6 @@
 import { lessonMinutes, versesOf } from '@ayah-grove/core/lesson';
 import { basmalaOf, getSurah, getVerse } from '@ayah-grove/core/quran';
-import { useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import {
@@ -35,8 +35,9 @@ export function LessonScreen({ navigation, route }: StackProps<'Lesson'>): React
   const { showArabic } = usePreferences();
   const level = useSlice('learner', ({ profile }) => profile.level);
   const [lastRevealed, setLastRevealed] = useState(lesson.from);
+  const justRevealed = lastRevealed > lesson.from ? lastRevealed : undefined;
   const scroller = useRef<ScrollView>(null);
-  const scrolledTo = useRef(lesson.from);
+  const cardTops = useRef(new Map<number, number>());
 
   const title = getSurah(lesson.surah).name;
   const subtitle = t('lesson.subtitle', {
@@ -45,10 +46,18 @@ export function LessonScreen({ navigation, route }: StackProps<'Lesson'>): React
   });
   const basmala = lesson.from === 1 ? basmalaOf(lesson.surah) : undefined;
 
-  function followReveal(ayah: number, top: number): void {
-    if (ayah !== lastRevealed || ayah === scrolledTo.current) return;
-    scrolledTo.current = ayah;
-    scroller.current?.scrollTo({ y: top - space.sm, animated: !reducedMotion });
+  const scrollToVerse = useCallback(
+    (ayah: number) => {
+      const y = (cardTops.current.get(ayah) ?? 0) - space.sm;
+      scroller.current?.scrollTo({ y, animated: !reducedMotion });
+    },
+    [reducedMotion, space],
+  );
+
+  function placeCard(ayah: number, top: number): void {
+    const isNew = !cardTops.current.has(ayah);
+    cardTops.current.set(ayah, top);
+    if (isNew && ayah === justRevealed) scrollToVerse(ayah);
   }
 
   return (
@@ -77,11 +86,11 @@ export function LessonScreen({ navigation, route }: StackProps<'Lesson'>): React
       }
       footer={<Button label={t('lesson.start')} onPress={() => navigation.replace('Exercise')} />}
     >
-      <LineToggles />
+      <LineToggles onTouch={touch} />
       {basmala && (
         <Stack gap="xs" testID="basmala">
           {showArabic && <VerseWords verse={basmala} size="tile" marker={false} centred />}
-          <LatinLines verse={basmala} centred />
+          <LatinLines verse={basmala} asCaption />
         </Stack>
       )}
       {versesOf(lesson).map(({ surah, ayah }) => {
@@ -90,12 +99,13 @@ export function LessonScreen({ navigation, route }: StackProps<'Lesson'>): React
           <Appear
             key={ayah}
             by="fade"
-            onLayout={event => followReveal(ayah, event.nativeEvent.layout.y)}
+            onLayout={event => placeCard(ayah, event.nativeEvent.layout.y)}
           >
             <VerseCard
               verse={getVerse(surah, ayah)}
-              takesFocus={ayah === lastRevealed && ayah > lesson.from}
+              takesFocus={ayah === justRevealed}
               onTouch={touch}
+              onCover={scrollToVerse}
             />
           </Appear>
         ) : (
@@ -104,7 +114,10 @@ export function LessonScreen({ navigation, route }: StackProps<'Lesson'>): React
             icon="eye-outline"
             tone={tone}
             label={t('lesson.reveal', { ayah })}
-            onPress={() => setLastRevealed(ayah)}
+            onPress={() => {
+              touch();
+              setLastRevealed(ayah);
+            }}
             style={styles.strip}
           />
         );

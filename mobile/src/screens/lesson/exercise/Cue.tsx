@@ -1,5 +1,4 @@
-import type { Question } from '@ayah-grove/core/lesson';
-import { getVerse } from '@ayah-grove/core/quran';
+import { verseBefore, type Question } from '@ayah-grove/core/lesson';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill, Row, Stack, Text, VerseWords } from '../../../components';
@@ -11,13 +10,10 @@ export const Cue = memo(function Cue({ question }: { question: Question }): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const { showTransliteration } = usePreferences();
-  const { surah, ayah, cue, isReplay } = question;
-  const before = ayah > 1 ? getVerse(surah, ayah - 1) : undefined;
-  const place = !before
-    ? 'surahStart'
-    : cue && cue.to < before.words.length - 1
-      ? 'within'
-      : 'after';
+  const { ayah, cue, isReplay } = question;
+  const before = verseBefore(question);
+  const isItsEnd = !cue || cue.to + 1 === before?.words.length;
+  const place = !before ? 'surahStart' : ayah === 1 ? 'basmala' : isItsEnd ? 'after' : 'within';
   return (
     <Row wrap gap="none" justify="space-between" testID="cue">
       <Stack gap="xs" align="flex-start">
@@ -28,7 +24,13 @@ export const Cue = memo(function Cue({ question }: { question: Question }): Reac
       </Stack>
       {before && cue && (
         <Stack style={styles.words}>
-          <VerseWords verse={before} {...cue} size="cue" readings={showTransliteration} />
+          <VerseWords
+            verse={before}
+            {...cue}
+            size="cue"
+            marker={ayah > 1}
+            readings={showTransliteration}
+          />
         </Stack>
       )}
     </Row>

@@ -92,6 +92,8 @@ export function FillGap({ question, isTyping, onTyping, ...handlers }: Props): R
       question={question}
       anchor={anchor}
       anchorKey={outcome ?? active}
+      anchorAt="middle"
+      isTyping={isTyping}
       dock={
         outcome ? (
           <Feedback

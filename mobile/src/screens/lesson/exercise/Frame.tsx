@@ -1,6 +1,14 @@
 import { runShare, type Question } from '@ayah-grove/core/lesson';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView, View } from 'react-native';
 import { Card, Header, ProgressBar, Row, Screen, Stack, Text } from '../../../components';
@@ -18,7 +26,13 @@ function RunBar(): ReactNode {
   return <ProgressBar share={share} label={t('lesson.exercise.progress')} />;
 }
 
-const Top = memo(function Top({ question }: { question: Question }): ReactNode {
+const Top = memo(function Top({
+  question,
+  takesFocus,
+}: {
+  question: Question;
+  takesFocus: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -26,7 +40,7 @@ const Top = memo(function Top({ question }: { question: Question }): ReactNode {
       <Header onClose={navigation.goBack}>
         <RunBar />
       </Header>
-      <FocusStop on={question}>
+      <FocusStop on={takesFocus}>
         <Row wrap gap="none" justify="space-between">
           <Text variant="eyebrow" tone="actionInk" heading={1} {...PINNED_TEXT}>
             {t(`common.exercise.${question.type}`)}
@@ -46,6 +60,10 @@ interface Props {
   anchor: RefObject<View | null>;
   /** Changes whenever the anchor may have moved. */
   anchorKey: unknown;
+  /** Where it is brought to: a gap needs the words on both sides, a tray only those before it. */
+  anchorAt: 'middle' | 'foot';
+  /** A field then takes the focus, and the keyboard whatever room it needs. */
+  isTyping?: boolean;
   /** The answer's controls, or the feedback. */
   dock: ReactNode;
   /** The inside of the verse card. */
@@ -53,30 +71,40 @@ interface Props {
 }
 
 /** What both exercises share: the bar, the reference, the cue and a card that follows the answer. */
-export function Frame({ question, anchor, anchorKey, dock, children }: Props): ReactNode {
+export function Frame({
+  question,
+  anchor,
+  anchorKey,
+  anchorAt,
+  isTyping,
+  dock,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const { reducedMotion, space } = useTheme();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const [startsAtTop] = useState(!isTyping);
   const room = useRef(0);
 
   const follow = useCallback(() => {
     if (!content.current || room.current === 0) return;
     anchor.current?.measureLayout(content.current, (_left, top, _width, height) => {
       const overflow = top + height + space.lg - room.current;
-      const spare = Math.max(0, room.current - height - space.lg);
+      const spare = anchorAt === 'middle' ? Math.max(0, room.current - height - space.lg) : 0;
       const y = overflow > 0 ? overflow + spare / 2 : 0;
       scroller.current?.scrollTo({ y, animated: !reducedMotion });
     });
-  }, [anchor, reducedMotion, space]);
+  }, [anchor, anchorAt, reducedMotion, space]);
   useEffect(follow, [follow, anchorKey]);
 
   return (
     <Screen
-      header={<Top question={question} />}
+      header={<Top question={question} takesFocus={startsAtTop} />}
       dock={dock}
       scrollRef={scroller}
       scrollProps={{
+        style: [styles.scroller, !isTyping && styles.reserved],
         tabIndex: 0,
         onLayout: event => {
           room.current = event.nativeEvent.layout.height;
@@ -96,6 +124,9 @@ export function Frame({ question, anchor, anchorKey, dock, children }: Props): R
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
+const useStyles = themedStyles(({ quran, size, space }) => ({
+  scroller: { flex: 1 },
+  // The dock takes the room it needs, short of one line of the verse and an empty tray.
+  reserved: { minHeight: quran.verse.lineHeight + size.target + space.xxl },
   card: { padding: space.md, paddingTop: space.xs, gap: space.sm },
 }));

@@ -6,7 +6,8 @@ import { View } from 'react-native';
 import { QuranWord, Text, Touchable, VerseWords } from '../../../components';
 import { usePreferences } from '../../../hooks/useStores';
 import { themedStyles } from '../../../theme';
-import { blankLike, useFaces } from './useFaces';
+import { MarkedWord } from './MarkedWord';
+import { useFaces } from './useFaces';
 
 interface Props {
   answer: GapAnswer;
@@ -18,6 +19,9 @@ interface Props {
 // Gaps read the answer from here, so that a pick or a mark redraws them and not 128 words.
 const Answering = createContext<Props | undefined>(undefined);
 
+/** Keeps a gap without a pick as tall as a word. */
+const SPACE = '\u00A0';
+
 function Slot({ verse, gap, place }: { verse: Verse; gap: Gap; place: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -28,17 +32,14 @@ function Slot({ verse, gap, place }: { verse: Verse; gap: Gap; place: number }):
 
   if (outcome) {
     const missed = outcome.mistakes.findIndex(({ wordIndex }) => wordIndex === gap.wordIndex);
-    const right = faces.find(({ word }) => word === verse.words[gap.wordIndex]);
     const isAnchor = outcome.correct ? place === active : missed === 0;
     return (
-      <View ref={isAnchor ? answering.anchor : undefined} collapsable={false}>
-        {right && (
-          <QuranWord
-            {...right}
-            tint={{ colour: missed < 0 ? 'action' : 'slip', weight: missed < 0 ? 1 : 2 }}
-          />
-        )}
-      </View>
+      <MarkedWord
+        ref={isAnchor ? answering.anchor : undefined}
+        verse={verse}
+        index={gap.wordIndex}
+        isMissed={missed >= 0}
+      />
     );
   }
 
@@ -60,7 +61,9 @@ function Slot({ verse, gap, place }: { verse: Verse; gap: Gap; place: number }):
       style={styles.slot}
     >
       <View style={[styles.line, place === active && styles.active]} />
-      <QuranWord {...(face ?? blankLike(faces))} />
+      <View style={!face && styles.strut}>
+        <QuranWord {...(face ?? { word: SPACE, reading: faces[0]?.reading && SPACE })} />
+      </View>
       {!face && text !== '' && (
         <Text variant="naskh" numberOfLines={1} style={styles.typed}>
           {text}
@@ -114,9 +117,10 @@ const useStyles = themedStyles(({ colours, quran, size, space }) => ({
     borderColor: colours.edge,
   },
   active: {
-    backgroundColor: colours.well,
+    backgroundColor: colours.actionWash,
     borderBottomWidth: 2 * size.outline,
     borderColor: colours.action,
   },
-  typed: { flexShrink: 1, paddingHorizontal: space.xs },
+  strut: { width: 0 },
+  typed: { flexShrink: 1, paddingHorizontal: space.sm },
 }));

@@ -44,7 +44,7 @@ interface Props {
 export function Options({ gap, chosen, onPick }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <RtlRow role="radiogroup" aria-label={t('lesson.gap.options')} align="stretch">
+    <RtlRow role="radiogroup" aria-label={t('lesson.gap.options')} align="stretch" justify="center">
       {useFaces(gap.options, gap.readings).map((face, option) => (
         // Keyed by place, so that the focus stays here when the next gap's options come.
         <Option
@@ -61,8 +61,7 @@ export function Options({ gap, chosen, onPick }: Props): ReactNode {
 const useStyles = themedStyles(({ largeText, radius, space }) => ({
   // Two to a row, unless a word needs more than half of it.
   option: {
-    flexGrow: 1,
-    minWidth: largeText ? '100%' : '48%',
+    minWidth: largeText ? '100%' : '48.5%',
     maxWidth: '100%',
     alignItems: 'center',
     borderRadius: radius.option,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { QuranWord, RtlRow, Touchable } from '../../../components';
 import { themedStyles } from '../../../theme';
 import { Flight } from './Flight';
-import { blankLike, useFaces, type Face } from './useFaces';
+import { useFaces, type Face } from './useFaces';
 
 interface Props {
   answer: TileAnswer;
@@ -15,11 +15,11 @@ interface Props {
   onToggle: (tile: number) => void;
 }
 
-function Tile({ face, look }: { face: Face; look?: 'ghost' | 'spacer' }): ReactNode {
+function Tile({ face, isGhost }: { face: Face; isGhost?: boolean }): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden={look === 'spacer'} style={[styles.tile, look && styles[look]]}>
-      <View style={look && styles.unseen}>
+    <View style={[styles.tile, isGhost && styles.ghost]}>
+      <View style={isGhost && styles.unseen}>
         <QuranWord size="tile" word={face.word} reading={face.reading} />
       </View>
     </View>
@@ -41,7 +41,6 @@ export function Tray({ answer, trayView, bankViews, onToggle }: Props): ReactNod
       gap="xs"
       style={styles.tray}
     >
-      {answer.tray.length === 0 && <Tile look="spacer" face={blankLike(faces)} />}
       {answer.tray.map(tile => {
         const face = faces[tile];
         return (
@@ -88,7 +87,7 @@ export function Bank({ answer, trayView, bankViews, onToggle }: Props): ReactNod
             style={styles.target}
           >
             {isLaid ? (
-              <Tile face={face} look="ghost" />
+              <Tile face={face} isGhost />
             ) : (
               <Flight from={() => (hasMoved ? trayView.current : null)}>
                 <Tile face={face} />
@@ -111,9 +110,9 @@ const useStyles = themedStyles(({ colours, radius, size, space }) => ({
     backgroundColor: colours.panel,
   },
   ghost: { borderColor: colours.well, backgroundColor: colours.well },
-  spacer: { opacity: 0 },
   unseen: { opacity: 0 },
   tray: {
+    minHeight: size.target,
     padding: space.xs,
     borderRadius: radius.button,
     borderWidth: size.outline,

@@ -14,12 +14,3 @@ export function useFaces(words: string[], readings: string[]): Face[] {
     return { word, reading, label: reading ? `${word} ${reading}` : word };
   });
 }
-
-const SPACE = '\u00A0';
-
-/** An empty face as tall as the others, to hold room for one of them. */
-export const blankLike = ([face]: Face[]): Face => ({
-  word: SPACE,
-  reading: face?.reading && SPACE,
-  label: '',
-});

@@ -61,7 +61,7 @@ export function CoveredVerse({ verse, shown, onPress }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, quran, space }) => ({
+const useStyles = themedStyles(({ colours, quran, size, space }) => ({
   area: { outlineStyle: 'solid', outlineWidth: 0 },
   hidden: { opacity: 0 },
   cover: {
@@ -71,7 +71,9 @@ const useStyles = themedStyles(({ colours, quran, space }) => ({
     bottom: 0,
     left: 0,
     borderRadius: space.sm,
-    backgroundColor: colours.gilt,
+    borderWidth: size.outline,
+    borderColor: colours.gilt,
+    backgroundColor: colours.well,
   },
   overLetters: { top: quran.verse.fontSize, bottom: space.lg, left: space.xs, right: space.xs },
 }));

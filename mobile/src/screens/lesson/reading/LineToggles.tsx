@@ -6,7 +6,7 @@ import { usePreferences, useSlice } from '../../../hooks/useStores';
 
 const LINES = ['showArabic', 'showTransliteration', 'showTranslation'] as const;
 
-export function LineToggles(): ReactNode {
+export function LineToggles({ onTouch }: { onTouch: () => void }): ReactNode {
   const { t } = useTranslation();
   const preferences = usePreferences();
   const change = useSlice('preferences', state => state.change);
@@ -22,7 +22,10 @@ export function LineToggles(): ReactNode {
             role="switch"
             label={t(`lesson.lines.${line}`)}
             chosen={preferences[line]}
-            onPress={() => setRefused(!change({ [line]: !preferences[line] }))}
+            onPress={() => {
+              onTouch();
+              setRefused(!change({ [line]: !preferences[line] }));
+            }}
             style={styles.pill}
           />
         ))}

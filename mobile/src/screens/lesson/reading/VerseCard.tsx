@@ -15,10 +15,17 @@ interface Props {
   /** It was just revealed, in place of the strip that had the focus. */
   takesFocus: boolean;
   onTouch: () => void;
+  /** Reciting starts at the card's top, which may be out of sight. */
+  onCover: (ayah: number) => void;
 }
 
 /** A verse to learn from. It can be covered, recited and uncovered word by word. */
-export const VerseCard = memo(function VerseCard({ verse, takesFocus, onTouch }: Props): ReactNode {
+export const VerseCard = memo(function VerseCard({
+  verse,
+  takesFocus,
+  onTouch,
+  onCover,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { showArabic } = usePreferences();
@@ -30,6 +37,7 @@ export const VerseCard = memo(function VerseCard({ verse, takesFocus, onTouch }:
   function show(count: number): void {
     onTouch();
     setShown(count);
+    if (count === 0) onCover(ayah);
   }
 
   return (
@@ -42,15 +50,15 @@ export const VerseCard = memo(function VerseCard({ verse, takesFocus, onTouch }:
         </FocusStop>
         <StateBadge state={state} />
       </Row>
-      {isCovered ? (
-        <CoveredVerse verse={verse} shown={shown} onPress={() => show(shown + 1)} />
-      ) : (
-        showArabic && <VerseWords verse={verse} />
-      )}
       {isCovered && (
         <Text variant="note" tone="rewardInk">
           {t('lesson.cover.help')}
         </Text>
+      )}
+      {isCovered ? (
+        <CoveredVerse verse={verse} shown={shown} onPress={() => show(shown + 1)} />
+      ) : (
+        showArabic && <VerseWords verse={verse} />
       )}
       <LatinLines verse={verse} meaningOnly={isCovered} />
       <Row wrap justify="space-around" gap="none" style={styles.actions}>

@@ -33,11 +33,12 @@ export function Celebration({
   subject: string;
   xp: number;
 }): ReactNode {
+  const { space } = useTheme();
   const scale = useSharedValue(0.4);
   useEffect(() => scale.set(withSpring(1, { dampingRatio: 0.5 })), [scale]);
   const springing = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Stack align="center" gap="sm">
+    <Stack align="center" gap="sm" style={{ paddingTop: space.lg }}>
       <Animated.View style={springing}>
         <Emblem />
       </Animated.View>
