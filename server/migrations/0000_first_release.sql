@@ -41,6 +41,13 @@ CREATE TABLE "groups" (
 	CONSTRAINT "groups_invite_code" UNIQUE("invite_code")
 );
 --> statement-breakpoint
+CREATE TABLE "score_bands" (
+	"board" text NOT NULL,
+	"band" integer NOT NULL,
+	"size" integer NOT NULL,
+	CONSTRAINT "score_bands_board_band_pk" PRIMARY KEY("board","band")
+);
+--> statement-breakpoint
 CREATE TABLE "scores" (
 	"user_id" uuid NOT NULL,
 	"board" text NOT NULL,

@@ -31,7 +31,9 @@ export async function fillEveryTable(server: TestServer) {
 
 /** The rows of every table that the catalogue lists, so that a new table cannot be overlooked. */
 export async function everyRow(server: TestServer): Promise<Record<string, object[]>> {
-  const tables = await server.rows("select tablename from pg_tables where schemaname = 'public'");
+  const tables = await server.rows(
+    "select tablename from pg_tables where schemaname = 'public' order by 1",
+  );
   const rows = {};
   for (const { tablename } of tables) rows[tablename] = await server.rows(`table ${tablename}`);
   return rows;

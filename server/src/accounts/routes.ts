@@ -2,7 +2,8 @@ import { isRanked } from '@ayah-grove/core/community';
 import { transaction } from '../database/database';
 import { leaveEveryGroup } from '../groups/membership';
 import type { Handlers } from '../http/contract';
-import { setRanked } from '../leaderboard/queries';
+import { moveBetweenBands } from '../leaderboard/bands';
+import { scoresOf, setRanked } from '../leaderboard/queries';
 import type { Services } from '../services';
 import { deleteCode } from '../signIn/codes';
 import { keysOf } from '../signIn/keys';
@@ -33,7 +34,9 @@ export function accountRoutes({
         await lockUser(tx, userId);
         await leaveEveryGroup(tx, userId, now);
         await forgetTries(tx, [addressKey, keys.invites(userId)]);
+        const scores = await scoresOf(tx, userId);
         await deleteUser(tx, userId);
+        await moveBetweenBands(tx, scores, []);
       });
       return {};
     },

@@ -1,11 +1,14 @@
+import { DAY } from '@ayah-grove/core/progress';
+import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { right, sessionOf } from '../../../core/test/study';
 import { times, type Account } from '../../test/client';
 import { serverForTests } from '../../test/serverForTests';
 import { NOON } from '../../test/testServer';
+import { countHigher } from './queries';
 
 const server = await serverForTests();
-beforeEach(async () => void (await server.rows('delete from users')));
+beforeEach(async () => void (await server.rows('delete from users; delete from score_bands')));
 
 const optIn = (account: Account, leaderboardOptIn = true) =>
   account.call('updateProfile', { body: { leaderboardOptIn } });
@@ -67,4 +70,37 @@ test('a caller below the top 100 is ranked among those who opted in', async () =
   const { rows, me } = await look(await entrant('Dawud', 10));
   expect(rows).toEqual(times(100, () => ({ rank: 1, displayName: 'Other', xp: 20, isMe: false })));
   expect(me).toMatchObject({ rank: 103, xp: 10 });
+});
+
+test('ranks stay exact while people earn, opt in and out and delete accounts at once', async () => {
+  const anyStep = fc.record({
+    listed: fc.constantFrom(true, true, false),
+    xp: fc.nat(15).map(answers => 10 * answers),
+    at: fc.constantFrom(NOON, NOON - 7 * DAY),
+  });
+  const stories = fc.sample(fc.array(anyStep, { minLength: 3, maxLength: 6 }), {
+    seed: 2,
+    numRuns: 24,
+    unbiased: true,
+  });
+  await Promise.all(
+    stories.map(async (steps, place) => {
+      const account = await server.enrol();
+      for (const { listed, xp, at } of steps) {
+        await Promise.all([optIn(account, listed), earn(account, xp, at)]);
+      }
+      if (place % 4 === 0) await account.call('deleteAccount', {});
+    }),
+  );
+
+  const ranked = await server.rows(
+    'select board, xp from scores join users on id = user_id where leaderboard_opt_in',
+  );
+  expect(ranked.length).toBeGreaterThan(20);
+  for (const board of ['all-time', '2027-03-01', '2027-03-08']) {
+    for (const xp of times(60, step => 10 * step)) {
+      const higher = ranked.filter(score => score.board === board && score.xp > xp);
+      expect(await countHigher(server.database, board, xp)).toBe(higher.length);
+    }
+  }
 });

@@ -1,9 +1,10 @@
 import type { Score } from '@ayah-grove/core/community';
 import { LEADERBOARD_ROWS } from '@ayah-grove/core/endpoints';
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { Db } from '../database/database';
-import { scores } from './tables';
+import { countInHigherBands, moveBetweenBands, startOfNextBand } from './bands';
+import { scores, type StoredScore } from './tables';
 
 const rankedAbove = (board: string, xp: number) =>
   and(sql`${scores.ranked}`, eq(scores.board, board), gt(scores.xp, xp));
@@ -30,9 +31,20 @@ export async function xpOn(db: Db, board: string, userId: string): Promise<numbe
   return score?.xp ?? 0;
 }
 
-export const countHigher = async (db: Db, board: string, xp: number): Promise<number> =>
-  db.$count(scores, rankedAbove(board, xp));
+export async function countHigher(db: Db, board: string, xp: number): Promise<number> {
+  const inOwnBand = and(rankedAbove(board, xp), lt(scores.xp, startOfNextBand(xp)));
+  return (await db.$count(scores, inOwnBand)) + (await countInHigherBands(db, board, xp));
+}
 
-export async function setRanked(db: Db, userId: string, ranked: boolean): Promise<void> {
-  await db.update(scores).set({ ranked }).where(eq(scores.userId, userId));
+export const scoresOf = (db: Db, userId: string): Promise<StoredScore[]> =>
+  db.select().from(scores).where(eq(scores.userId, userId));
+
+export async function setRanked(tx: Db, userId: string, ranked: boolean): Promise<void> {
+  const before = await scoresOf(tx, userId);
+  const after = await tx
+    .update(scores)
+    .set({ ranked })
+    .where(eq(scores.userId, userId))
+    .returning();
+  await moveBetweenBands(tx, before, after);
 }

@@ -9,7 +9,7 @@ export const scores = pgTable(
     userId: userRef(),
     board: text().notNull(),
     xp: integer().notNull(),
-    /** A copy of the user's opt-in, so that a rank is counted from the index alone. */
+    /** A copy of the user's opt-in, so that the index holds only those who are ranked. */
     ranked: boolean().notNull(),
   },
   table => [
@@ -19,3 +19,16 @@ export const scores = pgTable(
       .where(sql`${table.ranked}`),
   ],
 );
+
+/** How many ranked scores lie in each band of XP. It changes in the transaction that they do. */
+export const scoreBands = pgTable(
+  'score_bands',
+  {
+    board: text().notNull(),
+    band: integer().notNull(),
+    size: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.board, table.band] })],
+);
+
+export type StoredScore = typeof scores.$inferSelect;

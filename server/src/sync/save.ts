@@ -17,6 +17,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { users, type User } from '../accounts/tables';
 import type { Db } from '../database/database';
 import { rowSet, rowSetParameter, wholeRow } from '../database/rowSet';
+import { moveBetweenBands } from '../leaderboard/bands';
 import { scoreGains } from '../leaderboard/boards';
 import { scores } from '../leaderboard/tables';
 import { mistakes } from '../mistakes/tables';
@@ -45,7 +46,19 @@ const saveStatement = memoise((tx: Db) => {
   const insert = (table: PgTable) => tx.insert(table).select(rowSet(table));
   const upsert = (table: PgTable, target: PgColumn[], set = wholeRow(table)) =>
     insert(table).onConflictDoUpdate({ target, set });
+  const given = (field: keyof User) => sql`${sql.placeholder(field)}`;
+  const totals = {
+    revision: given('revision'),
+    totalXp: given('totalXp'),
+    currentStreak: given('currentStreak'),
+    longestStreak: given('longestStreak'),
+    lastActiveDate: given('lastActiveDate'),
+  };
   const writes = [
+    tx
+      .update(users)
+      .set(totals)
+      .where(eq(users.id, given('id'))),
     insert(sessions),
     insert(exerciseAttempts),
     insert(dayShares),
@@ -57,20 +70,16 @@ const saveStatement = memoise((tx: Db) => {
       openedAt: sql`excluded.opened_at`,
       revision: sql`excluded.revision`,
     }),
-    upsert(scores, [scores.userId, scores.board], { xp: sql`${scores.xp} + excluded.xp` }),
   ];
-  const given = (field: keyof User) => sql`${sql.placeholder(field)}`;
   return tx
     .with(...writes.map((write, place) => tx.$with(`write_${place}`).as(write)))
-    .update(users)
-    .set({
-      revision: given('revision'),
-      totalXp: given('totalXp'),
-      currentStreak: given('currentStreak'),
-      longestStreak: given('longestStreak'),
-      lastActiveDate: given('lastActiveDate'),
+    .insert(scores)
+    .select(rowSet(scores))
+    .onConflictDoUpdate({
+      target: [scores.userId, scores.board],
+      set: { xp: sql`${scores.xp} + excluded.xp` },
     })
-    .where(eq(users.id, given('id')))
+    .returning()
     .prepare('save_revision');
 });
 
@@ -116,17 +125,17 @@ function factRows(userId: string, change: Revision) {
   };
 }
 
-function derivedRows(user: User, { revision, verses, days, earnings }: Revision) {
+function derivedRows(userId: string, { revision, verses, days }: Revision) {
   const verseRows = verses.map(verse => ({
     ...verse,
-    userId: user.id,
+    userId,
     verseId: verseId(verse),
     weaknessScore: weaknessOf(verse, verse.lastReviewedAt ?? 0),
     revision,
   }));
   const dayRows = days.map(day => ({
     ...day,
-    userId: user.id,
+    userId,
     minutes: wholeMinutes(day.seconds),
     goalMet: day.metAt !== null,
     revision,
@@ -134,17 +143,23 @@ function derivedRows(user: User, { revision, verses, days, earnings }: Revision)
   return {
     ...rowSetParameter(verseProgress, verseRows),
     ...rowSetParameter(dailyActivity, dayRows),
-    ...rowSetParameter(scores, scoreGains(user, earnings)),
   };
 }
 
 export async function saveRevision(tx: Db, user: User, change: Revision): Promise<void> {
-  await saveStatement(tx).execute({
+  const gains = scoreGains(user, change.earnings);
+  const after = await saveStatement(tx).execute({
     id: user.id,
     revision: change.revision,
     totalXp: change.totalXp,
     ...change.streak,
     ...factRows(user.id, change),
-    ...derivedRows(user, change),
+    ...derivedRows(user.id, change),
+    ...rowSetParameter(scores, gains),
   });
+  const before = after.map(score => ({
+    ...score,
+    xp: score.xp - sumXp(gains.filter(gain => gain.board === score.board)),
+  }));
+  await moveBetweenBands(tx, before, after);
 }

@@ -193,6 +193,16 @@ test('two offline days sent twice take a streak of 5 to 7, with all XP once', as
   });
 });
 
+test.each([
+  [0, 'memorised'],
+  [1, 'learning'],
+])('a late mark made %i ms after the first answer leaves the verse %s', async (delay, state) => {
+  const account = await server.enrol();
+  await account.sync({ sessions: [sessionOf({ at: NOON, outcomes: [right(112, 1)] })] });
+  const marks = [markOf([{ type: 'juz', number: 30 }], NOON + delay)];
+  expect((await account.sync({ marks })).changes.verses).toMatchObject([{ state }]);
+});
+
 test('a zone the server does not know leaves the stored one', async () => {
   const account = await server.enrol();
   await account.sync({ timezone: 'Asia/Jakarta' });

@@ -145,6 +145,11 @@ CREATE TABLE public.nudges (
     sent_on date NOT NULL,
     read_at timestamp with time zone
 );
+CREATE TABLE public.score_bands (
+    board text NOT NULL,
+    band integer NOT NULL,
+    size integer NOT NULL
+);
 CREATE TABLE public.scores (
     user_id uuid NOT NULL,
     board text NOT NULL,
@@ -215,67 +220,69 @@ CREATE TABLE public.verse_progress (
     revision integer NOT NULL
 );
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
-INSERT INTO drizzle.__drizzle_migrations VALUES (1, '85196d0ca0997686b83e7242e26d3b24b7775ecc99eed96fb72e3937ee125f2d', 1799351016523);
-INSERT INTO public.daily_activity VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', '2027-03-09', 600, 10, 70, 1, true, '2027-03-09 12:10:00+00', 2);
-INSERT INTO public.daily_activity VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', '2027-03-10', 600, 10, 70, 1, true, '2027-03-10 11:10:00+00', 2);
-INSERT INTO public.daily_activity VALUES ('b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '2027-03-09', 600, 10, 70, 1, true, '2027-03-09 12:10:00+00', 2);
-INSERT INTO public.daily_activity VALUES ('b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '2027-03-10', 600, 10, 70, 1, true, '2027-03-10 11:10:00+00', 2);
-INSERT INTO public.day_shares VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', '2027-03-09', '00000000-0000-4000-8000-000000000001', 600, 10, '2027-03-09 12:10:00+00', 40, 1);
-INSERT INTO public.day_shares VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', '2027-03-10', '00000000-0000-4000-8000-000000000002', 600, 10, '2027-03-10 11:10:00+00', 40, 1);
-INSERT INTO public.day_shares VALUES ('b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '2027-03-09', '00000000-0000-4000-8000-000000000004', 600, 10, '2027-03-09 12:10:00+00', 40, 1);
-INSERT INTO public.day_shares VALUES ('b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '2027-03-10', '00000000-0000-4000-8000-000000000005', 600, 10, '2027-03-10 11:10:00+00', 40, 1);
-INSERT INTO public.entitlements VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', 'premium', '2027-04-09 12:00:00+00', 'test', 'bought-by-amina');
-INSERT INTO public.exercise_attempts VALUES ('c8c33d84-781d-4b85-87ee-e3cecbe5fedf', '044879a7-53ae-45d5-a2b2-0346601a0be1', '00000000-0000-4000-8000-000000000001', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 0, 6221, 112, 1, false, '{0}');
-INSERT INTO public.exercise_attempts VALUES ('cb2f7e02-175c-414e-bd20-525aafd49409', '044879a7-53ae-45d5-a2b2-0346601a0be1', '00000000-0000-4000-8000-000000000001', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 1, 6221, 112, 1, true, '{}');
-INSERT INTO public.exercise_attempts VALUES ('d6776fa3-f3ac-4dda-9723-dccd6a7e62f9', '044879a7-53ae-45d5-a2b2-0346601a0be1', '00000000-0000-4000-8000-000000000001', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 2, 6222, 112, 2, true, '{}');
-INSERT INTO public.exercise_attempts VALUES ('b06aeabb-e2bf-4ee7-bdbe-27018f09f388', '044879a7-53ae-45d5-a2b2-0346601a0be1', '00000000-0000-4000-8000-000000000002', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 0, 6221, 112, 1, false, '{0}');
-INSERT INTO public.exercise_attempts VALUES ('8a467d8c-4d54-4a81-a6a4-011b53477c13', '044879a7-53ae-45d5-a2b2-0346601a0be1', '00000000-0000-4000-8000-000000000002', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 1, 6221, 112, 1, true, '{}');
-INSERT INTO public.exercise_attempts VALUES ('4badc3a5-9863-4079-88a7-0bf1f5385396', '044879a7-53ae-45d5-a2b2-0346601a0be1', '00000000-0000-4000-8000-000000000002', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 2, 6222, 112, 2, true, '{}');
-INSERT INTO public.exercise_attempts VALUES ('134be95a-efb7-4f7c-894a-4be1182d9e54', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '00000000-0000-4000-8000-000000000004', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 0, 6221, 112, 1, false, '{0}');
-INSERT INTO public.exercise_attempts VALUES ('bee4186f-d7b9-4fb8-814b-c16708fb37c5', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '00000000-0000-4000-8000-000000000004', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 1, 6221, 112, 1, true, '{}');
-INSERT INTO public.exercise_attempts VALUES ('02e90a48-0f6f-4f4e-9ee7-3d3087823810', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '00000000-0000-4000-8000-000000000004', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 2, 6222, 112, 2, true, '{}');
-INSERT INTO public.exercise_attempts VALUES ('cded149f-9502-4d54-bc41-741fbf8fb6c5', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '00000000-0000-4000-8000-000000000005', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 0, 6221, 112, 1, false, '{0}');
-INSERT INTO public.exercise_attempts VALUES ('9b33864c-6ce1-4db6-a71f-d6e495d121bc', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '00000000-0000-4000-8000-000000000005', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 1, 6221, 112, 1, true, '{}');
-INSERT INTO public.exercise_attempts VALUES ('48789475-b9c6-4e44-88e3-76bc2977fb95', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '00000000-0000-4000-8000-000000000005', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 2, 6222, 112, 2, true, '{}');
-INSERT INTO public.group_members VALUES ('e1a156af-9cfc-4b41-b6ff-0edbabf40aba', '044879a7-53ae-45d5-a2b2-0346601a0be1', 'owner', '2027-03-10 12:00:00+00');
-INSERT INTO public.group_members VALUES ('e1a156af-9cfc-4b41-b6ff-0edbabf40aba', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', 'member', '2027-03-10 12:00:00.001+00');
-INSERT INTO public.groups VALUES ('e1a156af-9cfc-4b41-b6ff-0edbabf40aba', 'Family Circle', '044879a7-53ae-45d5-a2b2-0346601a0be1', '8NF3RCF9', '2027-03-10 12:00:00+00');
-INSERT INTO public.in_app_messages VALUES ('22fb47ba-a295-4b8a-ad06-a49b928a168f', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', 'nudge', '⁨آمنة⁩ from ⁨Family Circle⁩ nudged you. A few verses today?', '2027-03-10 12:00:00+00', false, '1c048cd8-30da-44a4-82c5-d77f765da4e3');
-INSERT INTO public.in_app_messages VALUES ('22771726-0858-4837-b3fd-084ee827731d', '044879a7-53ae-45d5-a2b2-0346601a0be1', 'nudge', '⁨Bilal⁩ from ⁨Family Circle⁩ nudged you. A few verses today?', '2027-03-10 12:00:00+00', false, '60656135-bd3a-4555-bc7b-4345e56b5f6a');
-INSERT INTO public.known_marks VALUES ('00000000-0000-4000-8000-000000000003', '044879a7-53ae-45d5-a2b2-0346601a0be1', '[{"type": "surah", "number": 1}]', true, '2027-03-09 12:00:00+00', 2);
-INSERT INTO public.known_marks VALUES ('00000000-0000-4000-8000-000000000006', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '[{"type": "surah", "number": 1}]', true, '2027-03-09 12:00:00+00', 2);
-INSERT INTO public.lesson_plans VALUES ('1cbaf938-7b8b-4c7d-bbe3-2dc422ac1c26', '044879a7-53ae-45d5-a2b2-0346601a0be1', 'juz', 30, '2027-03-09 12:00:00+00', '2027-03-09 12:00:00+00', 2);
-INSERT INTO public.lesson_plans VALUES ('7eb3431e-bf3f-4780-acc9-a9d1d614ffee', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', 'juz', 30, '2027-03-09 12:00:00+00', '2027-03-09 12:00:00+00', 2);
-INSERT INTO public.mistakes VALUES ('5b2ed3e2-f008-42f8-935c-06ce2aa84755', '044879a7-53ae-45d5-a2b2-0346601a0be1', 112, 1, 0, 'قُلْ', 'قَالَ', 'fill_gap', '2027-03-09 12:10:00+00', 2);
-INSERT INTO public.mistakes VALUES ('40100299-28ee-49af-baf2-f19212a9538b', '044879a7-53ae-45d5-a2b2-0346601a0be1', 112, 1, 0, 'قُلْ', 'قَالَ', 'fill_gap', '2027-03-10 11:10:00+00', 2);
-INSERT INTO public.mistakes VALUES ('34d6027d-68f7-41ec-a772-fb229376448f', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', 112, 1, 0, 'قُلْ', 'قَالَ', 'fill_gap', '2027-03-09 12:10:00+00', 2);
-INSERT INTO public.mistakes VALUES ('53be4814-4dc0-4f97-91e2-8c9aaf900cb0', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', 112, 1, 0, 'قُلْ', 'قَالَ', 'fill_gap', '2027-03-10 11:10:00+00', 2);
-INSERT INTO public.nudges VALUES ('1c048cd8-30da-44a4-82c5-d77f765da4e3', 'e1a156af-9cfc-4b41-b6ff-0edbabf40aba', '044879a7-53ae-45d5-a2b2-0346601a0be1', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '2027-03-10 12:00:00+00', '2027-03-10', NULL);
-INSERT INTO public.nudges VALUES ('60656135-bd3a-4555-bc7b-4345e56b5f6a', 'e1a156af-9cfc-4b41-b6ff-0edbabf40aba', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '044879a7-53ae-45d5-a2b2-0346601a0be1', '2027-03-10 12:00:00+00', '2027-03-10', NULL);
-INSERT INTO public.scores VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', 'all-time', 140, true);
-INSERT INTO public.scores VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', '2027-03-08', 140, true);
-INSERT INTO public.scores VALUES ('b9d7192d-d4dd-4b0e-81f2-9210eeef1991', 'all-time', 140, true);
-INSERT INTO public.scores VALUES ('b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '2027-03-08', 140, true);
-INSERT INTO public.sessions VALUES ('00000000-0000-4000-8000-000000000001', '044879a7-53ae-45d5-a2b2-0346601a0be1', '00000000-0000-4000-8000-000000000001', 'lesson', true, true, '2027-03-09 12:00:00+00', '2027-03-09 12:10:00+00', 10, 40, 0.6666666666666666);
-INSERT INTO public.sessions VALUES ('00000000-0000-4000-8000-000000000002', '044879a7-53ae-45d5-a2b2-0346601a0be1', '00000000-0000-4000-8000-000000000002', 'lesson', true, true, '2027-03-10 11:00:00+00', '2027-03-10 11:10:00+00', 10, 40, 0.6666666666666666);
-INSERT INTO public.sessions VALUES ('00000000-0000-4000-8000-000000000004', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '00000000-0000-4000-8000-000000000004', 'lesson', true, true, '2027-03-09 12:00:00+00', '2027-03-09 12:10:00+00', 10, 40, 0.6666666666666666);
-INSERT INTO public.sessions VALUES ('00000000-0000-4000-8000-000000000005', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '00000000-0000-4000-8000-000000000005', 'lesson', true, true, '2027-03-10 11:00:00+00', '2027-03-10 11:10:00+00', 10, 40, 0.6666666666666666);
-INSERT INTO public.sign_in_codes VALUES ('ZQlwQ8_o94DMwV9VAjxPDMa1ylQWNO5siKATtK0Muik', 'Cqudiop6G9n12YqmWB7XmaCYQjFp88_PD5s1jdLLPRM', '2027-03-10 12:00:00+00', 0);
-INSERT INTO public.tokens VALUES ('y4whm6x6Q5JbmPc0HqPQZe_wzBbKqgjIAOoW4-cjFZQ', '044879a7-53ae-45d5-a2b2-0346601a0be1', '2027-03-10 12:00:00+00');
-INSERT INTO public.tokens VALUES ('7h4xpqqaRuDyE0bq7GtSpO3tiU-6sTwHB9YSBYEw6RU', 'b9d7192d-d4dd-4b0e-81f2-9210eeef1991', '2027-03-10 12:00:00+00');
-INSERT INTO public.tries VALUES ('7b894815-6454-4988-8a04-e71efe88eb77', 'N4SSULnUkOnW_ftibsixnjiZdbDlFrERC2io0Y2niZY', '2027-03-10 12:00:00+00');
-INSERT INTO public.tries VALUES ('ccbf8727-493a-47f4-a363-df4d6263a17c', 'ZQlwQ8_o94DMwV9VAjxPDMa1ylQWNO5siKATtK0Muik', '2027-03-10 12:00:00+00');
-INSERT INTO public.tries VALUES ('47c6fafa-5cda-4ea7-9685-fa0d9fede5e7', 'N4SSULnUkOnW_ftibsixnjiZdbDlFrERC2io0Y2niZY', '2027-03-10 12:00:00+00');
-INSERT INTO public.tries VALUES ('93913717-7a3e-4800-abe4-d686049cab46', '_eF4NycS6lWg5p5-ErKYDEs-XEeiSrIPbZu9BmzgFTE', '2027-03-10 12:00:00+00');
-INSERT INTO public.tries VALUES ('f17d84fd-69d4-48d5-94d5-ccba6167a675', 'eFUd2hLz46S8z2DTHRDKu_mcIYYJv2TuGvQFOp4lBGQ', '2027-03-10 12:00:00+00');
-INSERT INTO public.tries VALUES ('a16b84ca-6461-42b8-b238-4739f9ae5e7b', 'N4SSULnUkOnW_ftibsixnjiZdbDlFrERC2io0Y2niZY', '2027-03-10 12:00:00+00');
-INSERT INTO public.tries VALUES ('0e4fcad1-2d87-48b0-89a3-d6e61695fbc3', 'ZQlwQ8_o94DMwV9VAjxPDMa1ylQWNO5siKATtK0Muik', '2027-03-10 12:00:00+00');
-INSERT INTO public.users VALUES ('b9d7192d-d4dd-4b0e-81f2-9210eeef1991', 'bilal@example.com', 'Bilal', 'beginner', 10, 140, 2, 2, '2027-03-10', 'UTC', true, false, NULL, 2, '2027-03-10 12:00:00+00');
-INSERT INTO public.users VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', 'amina@example.com', 'آمنة', 'beginner', 10, 140, 2, 2, '2027-03-10', 'UTC', true, true, '2027-04-09 12:00:00+00', 2, '2027-03-10 12:00:00+00');
-INSERT INTO public.verse_progress VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', 6221, 112, 1, 'weak', 1, 2, '{2}', 2, '2027-03-09 12:10:00+00', '2027-03-10 11:10:00+00', '2027-03-10 11:10:00+00', NULL, '2027-03-13 11:10:00+00', 2);
-INSERT INTO public.verse_progress VALUES ('044879a7-53ae-45d5-a2b2-0346601a0be1', 6222, 112, 2, 'learning', 2, 0, '{}', 0, '2027-03-09 12:10:00+00', '2027-03-10 11:10:00+00', NULL, NULL, '2027-03-17 11:10:00+00', 2);
-INSERT INTO public.verse_progress VALUES ('b9d7192d-d4dd-4b0e-81f2-9210eeef1991', 6221, 112, 1, 'weak', 1, 2, '{2}', 2, '2027-03-09 12:10:00+00', '2027-03-10 11:10:00+00', '2027-03-10 11:10:00+00', NULL, '2027-03-13 11:10:00+00', 2);
-INSERT INTO public.verse_progress VALUES ('b9d7192d-d4dd-4b0e-81f2-9210eeef1991', 6222, 112, 2, 'learning', 2, 0, '{}', 0, '2027-03-09 12:10:00+00', '2027-03-10 11:10:00+00', NULL, NULL, '2027-03-17 11:10:00+00', 2);
+INSERT INTO drizzle.__drizzle_migrations VALUES (1, '6287f788c4032401bc6eab5b2fd75db02de432da8697de2e1acd0ad889828b7c', 1799351016523);
+INSERT INTO public.daily_activity VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', '2027-03-09', 600, 10, 70, 1, true, '2027-03-09 12:10:00+00', 2);
+INSERT INTO public.daily_activity VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', '2027-03-10', 600, 10, 70, 1, true, '2027-03-10 11:10:00+00', 2);
+INSERT INTO public.daily_activity VALUES ('4cf22316-8455-4f5a-9f38-293cfeb61a1b', '2027-03-09', 600, 10, 70, 1, true, '2027-03-09 12:10:00+00', 2);
+INSERT INTO public.daily_activity VALUES ('4cf22316-8455-4f5a-9f38-293cfeb61a1b', '2027-03-10', 600, 10, 70, 1, true, '2027-03-10 11:10:00+00', 2);
+INSERT INTO public.day_shares VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', '2027-03-09', '00000000-0000-4000-8000-000000000001', 600, 10, '2027-03-09 12:10:00+00', 40, 1);
+INSERT INTO public.day_shares VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', '2027-03-10', '00000000-0000-4000-8000-000000000002', 600, 10, '2027-03-10 11:10:00+00', 40, 1);
+INSERT INTO public.day_shares VALUES ('4cf22316-8455-4f5a-9f38-293cfeb61a1b', '2027-03-09', '00000000-0000-4000-8000-000000000004', 600, 10, '2027-03-09 12:10:00+00', 40, 1);
+INSERT INTO public.day_shares VALUES ('4cf22316-8455-4f5a-9f38-293cfeb61a1b', '2027-03-10', '00000000-0000-4000-8000-000000000005', 600, 10, '2027-03-10 11:10:00+00', 40, 1);
+INSERT INTO public.entitlements VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', 'premium', '2027-04-09 12:00:00+00', 'test', 'bought-by-amina');
+INSERT INTO public.exercise_attempts VALUES ('2f7c23ce-c129-400f-a6c0-60348cd7be51', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '00000000-0000-4000-8000-000000000001', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 0, 6221, 112, 1, false, '{0}');
+INSERT INTO public.exercise_attempts VALUES ('7a5a969a-fe66-4653-a452-330d22422ad7', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '00000000-0000-4000-8000-000000000001', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 1, 6221, 112, 1, true, '{}');
+INSERT INTO public.exercise_attempts VALUES ('e8fd5694-d0c0-46ba-ac11-1d9041bf5700', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '00000000-0000-4000-8000-000000000001', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 2, 6222, 112, 2, true, '{}');
+INSERT INTO public.exercise_attempts VALUES ('9cf97b8d-0086-409c-bffc-940b3c1786a0', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '00000000-0000-4000-8000-000000000002', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 0, 6221, 112, 1, false, '{0}');
+INSERT INTO public.exercise_attempts VALUES ('78408376-bfac-4da2-b611-1a7464d2e0d7', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '00000000-0000-4000-8000-000000000002', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 1, 6221, 112, 1, true, '{}');
+INSERT INTO public.exercise_attempts VALUES ('94c16e66-db5a-4717-a8be-8dce23baf96d', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '00000000-0000-4000-8000-000000000002', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 2, 6222, 112, 2, true, '{}');
+INSERT INTO public.exercise_attempts VALUES ('0754a751-74cc-4280-a1b1-4b93d5ddec9e', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '00000000-0000-4000-8000-000000000004', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 0, 6221, 112, 1, false, '{0}');
+INSERT INTO public.exercise_attempts VALUES ('e3bc9d03-8cd1-4859-93a8-dd3ab83ecd18', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '00000000-0000-4000-8000-000000000004', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 1, 6221, 112, 1, true, '{}');
+INSERT INTO public.exercise_attempts VALUES ('629707e9-036d-4d09-97e3-8294b3bc3ccd', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '00000000-0000-4000-8000-000000000004', '2027-03-09 12:10:00+00', '2027-03-09', 'fill_gap', 2, 6222, 112, 2, true, '{}');
+INSERT INTO public.exercise_attempts VALUES ('f5a26aa3-0646-4544-a180-41c544c6fc7f', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '00000000-0000-4000-8000-000000000005', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 0, 6221, 112, 1, false, '{0}');
+INSERT INTO public.exercise_attempts VALUES ('d8490c25-c3ba-4175-a97d-b9885ba4b9e2', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '00000000-0000-4000-8000-000000000005', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 1, 6221, 112, 1, true, '{}');
+INSERT INTO public.exercise_attempts VALUES ('632e2f4a-282f-4897-b7f7-d027ba605908', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '00000000-0000-4000-8000-000000000005', '2027-03-10 11:10:00+00', '2027-03-10', 'fill_gap', 2, 6222, 112, 2, true, '{}');
+INSERT INTO public.group_members VALUES ('ee9d7eb9-f4e9-459d-bf5a-4d8c99f65352', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', 'owner', '2027-03-10 12:00:00+00');
+INSERT INTO public.group_members VALUES ('ee9d7eb9-f4e9-459d-bf5a-4d8c99f65352', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', 'member', '2027-03-10 12:00:00.001+00');
+INSERT INTO public.groups VALUES ('ee9d7eb9-f4e9-459d-bf5a-4d8c99f65352', 'Family Circle', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', 'PS4JN5MX', '2027-03-10 12:00:00+00');
+INSERT INTO public.in_app_messages VALUES ('9835274a-f2da-4039-b452-2c45daf8cb72', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', 'nudge', '⁨آمنة⁩ from ⁨Family Circle⁩ nudged you. A few verses today?', '2027-03-10 12:00:00+00', false, '28c2d39f-f224-4bae-a150-1f91849812f4');
+INSERT INTO public.in_app_messages VALUES ('fa78edf0-2a20-41cd-90ac-8f14d369eacf', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', 'nudge', '⁨Bilal⁩ from ⁨Family Circle⁩ nudged you. A few verses today?', '2027-03-10 12:00:00+00', false, '2e26011f-5d1a-4f4c-a907-e10355daf244');
+INSERT INTO public.known_marks VALUES ('00000000-0000-4000-8000-000000000003', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '[{"type": "surah", "number": 1}]', true, '2027-03-09 12:00:00+00', 2);
+INSERT INTO public.known_marks VALUES ('00000000-0000-4000-8000-000000000006', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '[{"type": "surah", "number": 1}]', true, '2027-03-09 12:00:00+00', 2);
+INSERT INTO public.lesson_plans VALUES ('41e79ba0-455a-421f-8975-80f34f4a7f3e', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', 'juz', 30, '2027-03-09 12:00:00+00', '2027-03-09 12:00:00+00', 2);
+INSERT INTO public.lesson_plans VALUES ('57f894cc-0b25-48fd-a639-09f3e48cd763', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', 'juz', 30, '2027-03-09 12:00:00+00', '2027-03-09 12:00:00+00', 2);
+INSERT INTO public.mistakes VALUES ('53a38b91-b1b2-4bec-9976-3b1e3cc19325', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', 112, 1, 0, 'قُلْ', 'قَالَ', 'fill_gap', '2027-03-09 12:10:00+00', 2);
+INSERT INTO public.mistakes VALUES ('6f647d66-ec67-4328-bf5d-04f235e35216', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', 112, 1, 0, 'قُلْ', 'قَالَ', 'fill_gap', '2027-03-10 11:10:00+00', 2);
+INSERT INTO public.mistakes VALUES ('0f57ba6a-91b4-4bc3-a994-3d8d241d6aeb', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', 112, 1, 0, 'قُلْ', 'قَالَ', 'fill_gap', '2027-03-09 12:10:00+00', 2);
+INSERT INTO public.mistakes VALUES ('4af56b4c-73c9-431b-b3ef-831d4a597829', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', 112, 1, 0, 'قُلْ', 'قَالَ', 'fill_gap', '2027-03-10 11:10:00+00', 2);
+INSERT INTO public.nudges VALUES ('28c2d39f-f224-4bae-a150-1f91849812f4', 'ee9d7eb9-f4e9-459d-bf5a-4d8c99f65352', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '2027-03-10 12:00:00+00', '2027-03-10', NULL);
+INSERT INTO public.nudges VALUES ('2e26011f-5d1a-4f4c-a907-e10355daf244', 'ee9d7eb9-f4e9-459d-bf5a-4d8c99f65352', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '2027-03-10 12:00:00+00', '2027-03-10', NULL);
+INSERT INTO public.score_bands VALUES ('2027-03-08', 11, 2);
+INSERT INTO public.score_bands VALUES ('all-time', 11, 2);
+INSERT INTO public.scores VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', 'all-time', 140, true);
+INSERT INTO public.scores VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', '2027-03-08', 140, true);
+INSERT INTO public.scores VALUES ('4cf22316-8455-4f5a-9f38-293cfeb61a1b', 'all-time', 140, true);
+INSERT INTO public.scores VALUES ('4cf22316-8455-4f5a-9f38-293cfeb61a1b', '2027-03-08', 140, true);
+INSERT INTO public.sessions VALUES ('00000000-0000-4000-8000-000000000001', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '00000000-0000-4000-8000-000000000001', 'lesson', true, true, '2027-03-09 12:00:00+00', '2027-03-09 12:10:00+00', 10, 40, 0.6666666666666666);
+INSERT INTO public.sessions VALUES ('00000000-0000-4000-8000-000000000002', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '00000000-0000-4000-8000-000000000002', 'lesson', true, true, '2027-03-10 11:00:00+00', '2027-03-10 11:10:00+00', 10, 40, 0.6666666666666666);
+INSERT INTO public.sessions VALUES ('00000000-0000-4000-8000-000000000004', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '00000000-0000-4000-8000-000000000004', 'lesson', true, true, '2027-03-09 12:00:00+00', '2027-03-09 12:10:00+00', 10, 40, 0.6666666666666666);
+INSERT INTO public.sessions VALUES ('00000000-0000-4000-8000-000000000005', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '00000000-0000-4000-8000-000000000005', 'lesson', true, true, '2027-03-10 11:00:00+00', '2027-03-10 11:10:00+00', 10, 40, 0.6666666666666666);
+INSERT INTO public.sign_in_codes VALUES ('ZQlwQ8_o94DMwV9VAjxPDMa1ylQWNO5siKATtK0Muik', '6srZtdz9DvJ79CHumZS7-R0hvHrRAsER1_bj5popTvY', '2027-03-10 12:00:00+00', 0);
+INSERT INTO public.tokens VALUES ('8jzzgmJzNb1fFtU7oRJ-Tp1t--4YgA9iXUq9id0VVDY', 'ae5fb369-e073-4ba2-8d7e-e165056b0326', '2027-03-10 12:00:00+00');
+INSERT INTO public.tokens VALUES ('scnM-JJtBA9BxcY_QVDEHfoIyZvKM-NiDI0q0xO_r1k', '4cf22316-8455-4f5a-9f38-293cfeb61a1b', '2027-03-10 12:00:00+00');
+INSERT INTO public.tries VALUES ('220aed79-ecf1-4509-a65a-57be0a21d9ac', 'N4SSULnUkOnW_ftibsixnjiZdbDlFrERC2io0Y2niZY', '2027-03-10 12:00:00+00');
+INSERT INTO public.tries VALUES ('dbe4871c-1f19-4637-8aee-70b4a0dec0e4', 'ZQlwQ8_o94DMwV9VAjxPDMa1ylQWNO5siKATtK0Muik', '2027-03-10 12:00:00+00');
+INSERT INTO public.tries VALUES ('7df8d2a2-c3d2-4bb8-b706-ce24f9308bc1', 'N4SSULnUkOnW_ftibsixnjiZdbDlFrERC2io0Y2niZY', '2027-03-10 12:00:00+00');
+INSERT INTO public.tries VALUES ('0570a809-3704-4e4c-8c48-40b03f6768e7', '_eF4NycS6lWg5p5-ErKYDEs-XEeiSrIPbZu9BmzgFTE', '2027-03-10 12:00:00+00');
+INSERT INTO public.tries VALUES ('8ceebc5b-2ac9-42f5-a93f-e1deefe10671', 'Sr-V21c9B6JnmaqHlPcoJI7UUO9mWrINlQaTc_nZmoI', '2027-03-10 12:00:00+00');
+INSERT INTO public.tries VALUES ('b650eed8-0aea-499e-8165-cea52f3787f3', 'N4SSULnUkOnW_ftibsixnjiZdbDlFrERC2io0Y2niZY', '2027-03-10 12:00:00+00');
+INSERT INTO public.tries VALUES ('3b5c5c7b-7be8-41f1-87b7-cad9da0b2020', 'ZQlwQ8_o94DMwV9VAjxPDMa1ylQWNO5siKATtK0Muik', '2027-03-10 12:00:00+00');
+INSERT INTO public.users VALUES ('4cf22316-8455-4f5a-9f38-293cfeb61a1b', 'bilal@example.com', 'Bilal', 'beginner', 10, 140, 2, 2, '2027-03-10', 'UTC', true, false, NULL, 2, '2027-03-10 12:00:00+00');
+INSERT INTO public.users VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', 'amina@example.com', 'آمنة', 'beginner', 10, 140, 2, 2, '2027-03-10', 'UTC', true, true, '2027-04-09 12:00:00+00', 2, '2027-03-10 12:00:00+00');
+INSERT INTO public.verse_progress VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', 6221, 112, 1, 'weak', 1, 2, '{2}', 2, '2027-03-09 12:10:00+00', '2027-03-10 11:10:00+00', '2027-03-10 11:10:00+00', NULL, '2027-03-13 11:10:00+00', 2);
+INSERT INTO public.verse_progress VALUES ('ae5fb369-e073-4ba2-8d7e-e165056b0326', 6222, 112, 2, 'learning', 2, 0, '{}', 0, '2027-03-09 12:10:00+00', '2027-03-10 11:10:00+00', NULL, NULL, '2027-03-17 11:10:00+00', 2);
+INSERT INTO public.verse_progress VALUES ('4cf22316-8455-4f5a-9f38-293cfeb61a1b', 6221, 112, 1, 'weak', 1, 2, '{2}', 2, '2027-03-09 12:10:00+00', '2027-03-10 11:10:00+00', '2027-03-10 11:10:00+00', NULL, '2027-03-13 11:10:00+00', 2);
+INSERT INTO public.verse_progress VALUES ('4cf22316-8455-4f5a-9f38-293cfeb61a1b', 6222, 112, 2, 'learning', 2, 0, '{}', 0, '2027-03-09 12:10:00+00', '2027-03-10 11:10:00+00', NULL, NULL, '2027-03-17 11:10:00+00', 2);
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 1, true);
 ALTER TABLE ONLY drizzle.__drizzle_migrations
     ADD CONSTRAINT __drizzle_migrations_pkey PRIMARY KEY (id);
@@ -307,6 +314,8 @@ ALTER TABLE ONLY public.nudges
     ADD CONSTRAINT nudges_one_a_day UNIQUE (from_user_id, sent_on, to_user_id);
 ALTER TABLE ONLY public.nudges
     ADD CONSTRAINT nudges_pkey PRIMARY KEY (id);
+ALTER TABLE ONLY public.score_bands
+    ADD CONSTRAINT score_bands_board_band_pk PRIMARY KEY (board, band);
 ALTER TABLE ONLY public.scores
     ADD CONSTRAINT scores_user_id_board_pk PRIMARY KEY (user_id, board);
 ALTER TABLE ONLY public.sessions
