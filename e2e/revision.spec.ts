@@ -95,6 +95,30 @@ test.describe('streaks', () => {
   });
 });
 
+test('killed after four answers, the app keeps them all and opens the fifth', async ({ world }) => {
+  const amina = await world.account();
+  const page = await world.open({ as: amina });
+  await openSurah(page, 1);
+  await button(page, 'Start exercises').click();
+  await world.pass(MINUTE);
+  for (const wrongly of [false, true, false, false]) {
+    await answer(page, { wrongly });
+    await goOn(page);
+  }
+  const fifth = await questionOn(page);
+
+  await page.reload();
+  await expect(shown(page, '30 XP')).toBeVisible();
+  await expect(page.getByLabel("Today's goal: 1 of 10 minutes")).toBeVisible();
+  await openTab(page, 'Insights');
+  await expect(rankedCards(page)).toHaveText([/Weak.*1 mistake/]);
+  await openTab(page, 'Home');
+  await control(page, /^Continue/).click();
+  expect(await answer(page)).toEqual(fifth);
+  await leaveExercise(page);
+  await expect.poll(async () => (await amina.sync()).days).toMatchObject([{ xp: 40, lessons: 1 }]);
+});
+
 test.describe('Insights', () => {
   test('"Revise these" aims at the missed word and recovers the verse', async ({ world }) => {
     const amina = await world.account();

@@ -17,7 +17,7 @@ const core = join(import.meta.dirname, '..');
 const dataPath = (name: string): string => join(core, 'data', name);
 
 function fingerprint(): string {
-  const sources = ['scripts', 'src/quran', 'src/lesson']
+  const sources = ['scripts', 'src/quran']
     .flatMap(folder => readdirSync(join(core, folder), { recursive: true, withFileTypes: true }))
     .filter(entry => entry.isFile() && !entry.name.endsWith('.test.ts'))
     .map(entry => join(entry.parentPath, entry.name));

@@ -45,7 +45,7 @@ export const learn = {
     unmarked_one: '{{count, number}} verse is new again.',
     unmarked_other: '{{count, number}} verses are new again.',
     undo: 'Undo',
-    revise: 'Revise now · {{count, number}} min',
+    revise: 'Revise now · {{count, number}}\u00A0min',
   },
   path: {
     memorised: '{{done, number}} of {{count, number}} verses memorised',

@@ -54,7 +54,13 @@ const countsOf = ({ before, ticks }: Draft) => ({
   lost: countGained(ticks, before),
 });
 
-export function SaveKnownButton({ draft, marking }: DraftProps): ReactNode {
+export function SaveKnownButton({
+  draft,
+  onPress,
+}: {
+  draft: Draft;
+  onPress: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const { gained, lost } = countsOf(draft);
   function label(): string {
@@ -62,37 +68,31 @@ export function SaveKnownButton({ draft, marking }: DraftProps): ReactNode {
       return lost > 0 ? t('learn.known.save') : t('learn.known.mark', { count: gained });
     return lost > 0 ? t('learn.known.unmark', { count: lost }) : t('learn.known.nothing');
   }
-  return <Button label={label()} disabled={gained + lost === 0} onPress={marking.save} />;
+  return <Button label={label()} disabled={gained + lost === 0} onPress={onPress} />;
 }
 
-/** Says what was saved, and leads on to revising it or back. */
-export function KnownSaved({
-  draft,
-  marking,
-  learner: { progress, now, profile },
-}: DraftProps & { learner: LearnerView }): ReactNode {
+export function KnownSaved({ draft, marking }: DraftProps): ReactNode {
   const { t } = useTranslation();
-  const { reviseFor } = useStudyNavigation();
   const { gained, lost } = countsOf(draft);
-  const minutes = Math.max(...REVISION_MINUTES.filter(count => count <= profile.dailyGoalMin));
   const sentences = [
     gained > 0 && t('learn.known.marked', { count: gained }),
     lost > 0 && t('learn.known.unmarked', { count: lost }),
   ];
   return (
-    <>
-      <Notice
-        kind="success"
-        text={sentences.filter(Boolean).join(' ')}
-        action={{ label: t('learn.known.undo'), onPress: marking.undo }}
-        onDismiss={marking.close}
-      />
-      {gained > 0 && revisionCounts(progress, now).due > 0 && (
-        <Button
-          label={t('learn.known.revise', { count: minutes })}
-          onPress={() => reviseFor(minutes)}
-        />
-      )}
-    </>
+    <Notice
+      kind="success"
+      text={sentences.filter(Boolean).join(' ')}
+      action={{ label: t('learn.known.undo'), onPress: marking.undo }}
+      onDismiss={marking.close}
+    />
   );
+}
+
+/** Starts the longest revision that fits the daily goal, if any verse is due. */
+export function ReviseNowButton({ progress, now, profile }: LearnerView): ReactNode {
+  const { t } = useTranslation();
+  const { reviseFor } = useStudyNavigation();
+  const count = Math.max(...REVISION_MINUTES.filter(minutes => minutes <= profile.dailyGoalMin));
+  if (revisionCounts(progress, now).due === 0) return null;
+  return <Button label={t('learn.known.revise', { count })} onPress={() => reviseFor(count)} />;
 }

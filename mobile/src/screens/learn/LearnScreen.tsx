@@ -21,7 +21,13 @@ import { useLearner } from '../../hooks/useLearner';
 import { useStudyNavigation } from '../../hooks/useStudyNavigation';
 import { themedStyles, useTheme } from '../../theme';
 import { tickOf, ticksOf } from './known';
-import { KnownInvite, KnownSaved, SaveKnownButton, WholeQuranRow } from './KnownParts';
+import {
+  KnownInvite,
+  KnownSaved,
+  ReviseNowButton,
+  SaveKnownButton,
+  WholeQuranRow,
+} from './KnownParts';
 import { ScopeRow } from './ScopeRow';
 import { Suggestions } from './Suggestions';
 import { useKnownMarking } from './useKnownMarking';
@@ -62,6 +68,14 @@ export function LearnScreen(): ReactNode {
     [openScope],
   );
 
+  // The confirmation and its Undo stand at the top of the unsearched list.
+  function save(): void {
+    marking.save();
+    setQuery('');
+    Keyboard.dismiss();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   const knownButton = !invites && !draft && (
     <TextButton label={t('learn.known.action')} onPress={marking.begin} />
   );
@@ -75,9 +89,9 @@ export function LearnScreen(): ReactNode {
     <Header title={t('learn.title')} trailing={!largeText && knownButton} />
   );
   const footer = draft ? (
-    <SaveKnownButton draft={draft} marking={marking} />
+    <SaveKnownButton draft={draft} onPress={save} />
   ) : (
-    saved && <KnownSaved draft={saved} marking={marking} learner={learner} />
+    saved && <ReviseNowButton {...learner} />
   );
 
   const lead = draft ? (
@@ -89,6 +103,7 @@ export function LearnScreen(): ReactNode {
     </>
   ) : (
     <>
+      {saved && <KnownSaved draft={saved} marking={marking} />}
       {invites && <KnownInvite onPress={marking.begin} />}
       {beginner && <Suggestions learner={learner} onPress={open} />}
     </>

@@ -13,7 +13,7 @@ import {
   useChoiceStyle,
 } from '../../components';
 import { formatPercent, formatScope } from '../../i18n';
-import { themedStyles } from '../../theme';
+import { themedStyles, useTheme } from '../../theme';
 import type { Ticks } from './known';
 
 interface FrameProps {
@@ -59,6 +59,7 @@ export const ScopeRow = memo(function ScopeRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { largeText } = useTheme();
   const scope = { type, number };
   const { first, last } = scopeSpan(scope);
   const surah = type === 'surah' ? getSurah(number) : undefined;
@@ -81,7 +82,7 @@ export const ScopeRow = memo(function ScopeRow({
       tick={tick}
       onPress={() => onPress(scope)}
     >
-      <StarNumber value={number} />
+      {!largeText && <StarNumber value={number} />}
       <Stack fill gap="none">
         <Row wrap justify="space-between" gap="none">
           <Text variant="button">{name}</Text>
