@@ -8,6 +8,7 @@ const paywall = (page: Page) => page.getByRole('heading', { name: 'Learn without
 
 async function pickAlFatihah(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Learn' }).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('fatiha');
   await page.getByRole('button', { name: 'Al-Fatihah, surah 1' }).click();
 }
 

@@ -14,9 +14,9 @@ import {
   Text,
   useAnnouncement,
 } from '../../components';
-import { useServerAction } from '../../hooks/useServer';
 import { failureMessage, formatNumber } from '../../i18n';
 import { themedStyles, useTheme } from '../../theme';
+import { useGroupAction } from './useGroupAction';
 
 const FIGURES = [
   { name: 'minutes', icon: 'time', tone: 'actionInk' },
@@ -80,7 +80,7 @@ function Member({ groupId, member, isMe, onRemove }: MemberProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { largeText } = useTheme();
-  const nudge = useServerAction('sendNudge');
+  const nudge = useGroupAction('sendNudge');
   useAnnouncement(nudge.isSuccess ? t('groups.board.sent') : undefined);
 
   const { userId, displayName: name, minutesToday, streak, weeklyXp: xp, nudgedToday } = member;
@@ -107,9 +107,7 @@ function Member({ groupId, member, isMe, onRemove }: MemberProps): ReactNode {
       tone="actionInk"
       label={t(nudgedToday ? 'groups.board.nudged' : 'groups.board.nudge', { name })}
       aria-busy={nudge.isPending}
-      onPress={() => {
-        if (!nudge.isPending) nudge.mutate({ params: { groupId, userId } });
-      }}
+      onPress={() => nudge.mutate({ params: { groupId, userId } })}
     />
   );
 

@@ -2,18 +2,19 @@ import { parseGroupName } from '@ayah-grove/core/input';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Header, Notice, Screen, Text, useDraft } from '../../components';
-import { useServerAction } from '../../hooks/useServer';
 import { failureMessage } from '../../i18n';
 import type { StackProps } from '../../navigation/types';
 import { GroupNameField } from './GroupNameField';
+import { useGroupAction } from './useGroupAction';
 
 export function CreateGroupScreen({ navigation }: StackProps<'CreateGroup'>): ReactNode {
   const { t } = useTranslation();
   const draft = useDraft(parseGroupName);
-  const { mutate, isPending, error } = useServerAction('createGroup');
+  const { mutate, isPending, isSuccess, error } = useGroupAction('createGroup');
 
   function create(): void {
-    if (isPending) return;
+    // The button can still be pressed while this screen slides away.
+    if (isSuccess) return;
     draft.submit(name =>
       mutate(
         { body: { name } },

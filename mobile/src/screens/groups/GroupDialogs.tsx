@@ -4,9 +4,9 @@ import { parseGroupName } from '@ayah-grove/core/input';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, useDraft } from '../../components';
-import { useServerAction } from '../../hooks/useServer';
 import { failureMessage } from '../../i18n';
 import { GroupNameField } from './GroupNameField';
+import { useGroupAction } from './useGroupAction';
 
 interface ConfirmProps<Name extends RouteName> {
   call: Name;
@@ -27,7 +27,7 @@ export function ConfirmCall<Name extends RouteName>({
   onDone,
   ...words
 }: ConfirmProps<Name>): ReactNode {
-  const { mutate, isPending, error } = useServerAction(call);
+  const { mutate, isPending, error } = useGroupAction(call);
   function onSuccess(): void {
     onClose();
     onDone?.();
@@ -51,7 +51,7 @@ export function ConfirmCall<Name extends RouteName>({
 export function RenameDialog({ group, onClose }: { group: Group; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const draft = useDraft(parseGroupName, group.name);
-  const { mutate, isPending, error } = useServerAction('renameGroup');
+  const { mutate, isPending, error } = useGroupAction('renameGroup');
   const save = (): void =>
     draft.submit(name =>
       mutate({ params: { groupId: group.id }, body: { name } }, { onSuccess: onClose }),

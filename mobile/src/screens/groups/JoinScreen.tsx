@@ -17,10 +17,10 @@ import {
   useAnnouncement,
   useDraft,
 } from '../../components';
-import { useServerAction } from '../../hooks/useServer';
 import { useSlice } from '../../hooks/useStores';
 import { failureMessage } from '../../i18n';
 import type { StackProps } from '../../navigation/types';
+import { useGroupAction } from './useGroupAction';
 
 /** Another invite link, opened while this screen is up, starts it afresh. */
 export function JoinScreen(props: StackProps<'Join'>): ReactNode {
@@ -31,8 +31,8 @@ function JoinForm({ navigation, route }: StackProps<'Join'>): ReactNode {
   const { t } = useTranslation();
   const linked = route.params?.code;
   const draft = useDraft(parseInviteCode, linked);
-  const preview = useServerAction('previewInvite');
-  const joining = useServerAction('joinGroup');
+  const preview = useGroupAction('previewInvite');
+  const joining = useGroupAction('joinGroup');
   const askPermission = useSlice('inbox', inbox => inbox.askPermission);
 
   const find = (): void =>
