@@ -1,4 +1,5 @@
 import { addHistory } from '../../dev/accounts/history';
+import { answer, openSurah } from '../support/play';
 import { fill, tap, type Leg } from './leg';
 
 const arrival: Leg = {
@@ -86,6 +87,30 @@ const premium: Leg = {
   },
 };
 
+const setAside: Leg = {
+  name: 'a session set aside',
+  routes: ['Settings', 'Home'],
+  async walk({ world, see }) {
+    const page = await world.open({ as: await world.account() });
+    // On its way, the answer is moved to a verse that does not exist.
+    await page.route('**/sync', route =>
+      route.continue({ postData: route.request().postData()?.replace('"ayah":1', '"ayah":9') }),
+    );
+    await openSurah(page, 112);
+    await tap(page, 'Start exercises');
+    await answer(page);
+    await tap(page, 'Close');
+    await tap(page, 'Leave');
+    await tap(page, 'Home', 'tab');
+    await tap(page, 'Settings');
+    await see(page, 'Settings', 'a session set aside', 'Today, 1 answer');
+    await page.unroute('**/sync');
+    await tap(page, 'Send again');
+    await tap(page, 'Back');
+    await see(page, 'Home', 'a lesson left half-way', /^10 XP$/);
+  },
+};
+
 const storage: Leg = {
   name: 'failing storage',
   routes: ['Settings'],
@@ -109,4 +134,4 @@ const storage: Leg = {
   },
 };
 
-export const ACCOUNT_LEGS = [arrival, settings, premium, storage];
+export const ACCOUNT_LEGS = [arrival, settings, premium, setAside, storage];

@@ -69,8 +69,8 @@ export async function colourFaults(page: Page, scheme: Scheme): Promise<string[]
 export const layoutFaults = (page: Page): Promise<string[]> =>
   page.evaluate(({ target, column }) => {
     const shown = (selector: string) =>
-      [...document.querySelectorAll<HTMLElement>(selector)].filter(element =>
-        element.checkVisibility(),
+      [...document.querySelectorAll<HTMLElement>(selector)].filter(
+        element => element.checkVisibility() && !element.closest('[aria-hidden=true] main'),
       );
     const controls = shown(
       'button, input, [role=radio], [role=checkbox], [role=switch], [role=tab], [role=link]',
@@ -80,7 +80,7 @@ export const layoutFaults = (page: Page): Promise<string[]> =>
     );
 
     const margin = Math.max(0, (innerWidth - column) / 2);
-    const spilt = shown('main [dir], [role=dialog] [dir]').filter(text => {
+    const spilt = shown('body [dir]:not(input)').filter(text => {
       const { left, right } = text.getBoundingClientRect();
       return (
         left < margin || right > innerWidth - margin || text.scrollWidth > text.clientWidth + 1

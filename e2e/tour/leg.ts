@@ -45,8 +45,9 @@ export async function walk(
     world: {
       ...world,
       async open(options) {
-        const page = await world.open({ ...phone, ...options });
+        const page = await world.install({ ...phone, ...options });
         await prepare?.(page);
+        await page.goto('/');
         return page;
       },
     },

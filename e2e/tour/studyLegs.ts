@@ -31,6 +31,7 @@ const choosing: Leg = {
   },
 };
 
+// In the dark theme this also shows that no state of a verse, option or tile loses its contrast.
 const lesson: Leg = {
   name: 'a lesson',
   routes: ['Lesson', 'Exercise', 'Summary', 'Home'],
@@ -57,6 +58,7 @@ const lesson: Leg = {
     await see(page, 'Exercise', 'typing', page.getByRole('textbox'));
     await tap(page, 'Check');
     await see(page, 'Exercise', 'typed in Latin', page.getByRole('radio'));
+    await tap(page, 'Show options');
     await fillIn(page, { wrongly: true });
     await see(page, 'Exercise', 'an option chosen', page.getByRole('radio', { checked: true }));
     await tap(page, 'Check');

@@ -8,7 +8,6 @@ const LOOKS = [
   { fill: 'grove', tone: 'onBrand' },
   { fill: 'reward', tone: 'onReward' },
   { fill: 'action', tone: 'onSolid' },
-  { fill: 'well', tone: 'ink' },
 ] as const;
 
 interface Props {

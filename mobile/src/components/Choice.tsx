@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { themedStyles } from '../theme';
+import { themedStyles, useTheme } from '../theme';
 import { IconDisc, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -42,6 +42,7 @@ interface RadioCardProps {
 export function RadioCard({ icon, label, detail, chosen, onPress }: RadioCardProps): ReactNode {
   const styles = useStyles();
   const choice = useChoiceStyle(chosen);
+  const { largeText } = useTheme();
   return (
     <Touchable
       role="radio"
@@ -50,7 +51,7 @@ export function RadioCard({ icon, label, detail, chosen, onPress }: RadioCardPro
       onPress={onPress}
       style={[styles.card, choice]}
     >
-      <IconDisc name={icon} fill={chosen ? 'panel' : 'actionWash'} />
+      {!largeText && <IconDisc name={icon} fill={chosen ? 'panel' : 'actionWash'} />}
       <Stack fill gap="none">
         <Text variant="button">{label}</Text>
         <Text variant="note" tone="inkSoft">

@@ -25,6 +25,9 @@ interface Props extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+/** Eight spaced capitals fit a small phone up to this size. */
+const CODE_GROWTH = 1.4;
+
 /** The keyboard, caret, selection and placeholder of a text input, in the theme's colours. */
 export function useInputColours(): TextInputProps {
   const { colours, scheme } = useTheme();
@@ -74,6 +77,7 @@ export function Field({
           accessibilityHint={error ?? hint}
           {...inputColours}
           {...(kind !== 'plain' && { autoCorrect: false, spellCheck: false })}
+          {...(kind === 'code' && { maxFontSizeMultiplier: CODE_GROWTH })}
           {...input}
           onFocus={event => {
             setFocused(true);
@@ -113,9 +117,17 @@ export function Field({
 
 export function FieldError({ message }: { message: string }): ReactNode {
   const styles = useStyles();
+  const line = useRef<View>(null);
+  const keepInView = useContext(KeepInView);
   useAnnouncement(message);
   return (
-    <Row role="alert" gap="xs" align="flex-start">
+    <Row
+      ref={line}
+      onLayout={() => keepInView(line.current)}
+      role="alert"
+      gap="xs"
+      align="flex-start"
+    >
       <Icon name="alert-circle" tone="slipInk" size="iconSmall" />
       <Text variant="tag" tone="slipInk" style={styles.message}>
         {message}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { themedStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
@@ -16,9 +17,6 @@ interface Props {
   children?: ReactNode;
   trailing?: ReactNode;
 }
-
-/** A header stays on screen, so its text grows less than the content that it would crowd out. */
-const GROWTH_LIMIT = 1.3;
 
 export function Header({
   title,
@@ -41,29 +39,23 @@ export function Header({
       {onClose && <IconButton {...look} icon="close" label={t('common.close')} onPress={onClose} />}
       <Stack fill gap="none">
         {title !== undefined && (
-          <Text
-            variant={(onBack ?? onClose) ? 'heading' : 'title'}
-            tone={tone}
-            heading={1}
-            maxFontSizeMultiplier={GROWTH_LIMIT}
-          >
+          <Text variant={(onBack ?? onClose) ? 'heading' : 'title'} tone={tone} heading={1}>
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text
-            variant="note"
-            tone={onBrand ? 'shine' : 'inkSoft'}
-            maxFontSizeMultiplier={GROWTH_LIMIT}
-          >
+          <Text variant="note" tone={onBrand ? 'shine' : 'inkSoft'}>
             {subtitle}
           </Text>
         )}
         {children}
       </Stack>
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Row>
   );
 }
 
-const useStyles = themedStyles(({ size }) => ({ bar: { minHeight: size.target } }));
+const useStyles = themedStyles(({ size }) => ({
+  bar: { minHeight: size.target },
+  trailing: { maxWidth: '60%' },
+}));

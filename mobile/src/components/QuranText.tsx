@@ -12,6 +12,12 @@ const TILE_FOOT = 0.5;
 /** Past this size the longest words would no longer fit one line of a small phone. */
 const LARGEST = 56;
 
+/** The size at which Quran text is drawn, once the phone's text size has had its say. */
+export function useQuranEm(size: QuranSize): number {
+  const { fontScale, quran } = useTheme();
+  return Math.min(quran[size].fontSize * fontScale, LARGEST);
+}
+
 interface Props {
   /** Whole words only: a style boundary inside a word would break its joins. */
   children: string;
@@ -22,19 +28,19 @@ interface Props {
 /** The one component that draws Quran text. It is never bold, spaced, cut short or recoloured. */
 export function QuranText({ children, size = 'verse', style }: Props): ReactNode {
   const { colours, quran } = useTheme();
-  const { fontSize } = quran[size];
+  const em = useQuranEm(size);
   return (
     <Text
       {...ARABIC}
-      maxFontSizeMultiplier={Math.max(1, LARGEST / fontSize)}
+      maxFontSizeMultiplier={LARGEST / quran[size].fontSize}
       style={[
         quran[size],
         {
           color: colours.ink,
           writingDirection: 'rtl',
           textAlign: 'center',
-          paddingHorizontal: fontSize * OVERHANG.beside,
-          paddingBottom: fontSize * (size === 'tile' ? TILE_FOOT : OVERHANG.below),
+          paddingHorizontal: em * OVERHANG.beside,
+          paddingBottom: em * (size === 'tile' ? TILE_FOOT : OVERHANG.below),
         },
         style,
       ]}

@@ -7,6 +7,7 @@ import { themedStyles, useTheme } from '../theme';
 import { BrandBackdrop } from './BrandBackdrop';
 import { Column } from './Layout';
 import { Scroller } from './Scroller';
+import { Pinned } from './Text';
 
 interface Props {
   /** `night` and `forest` are dark in both themes: their text is `onBrand` or `shine`. */
@@ -70,7 +71,11 @@ export function Screen({
         keyboardVerticalOffset={frame.y}
         style={[styles.fill, safe]}
       >
-        {header && <Column style={styles.header}>{header}</Column>}
+        {header && (
+          <Column style={styles.header}>
+            <Pinned>{header}</Pinned>
+          </Column>
+        )}
         {scroll ? (
           <Scroller
             ref={scrollRef}
@@ -90,7 +95,7 @@ export function Screen({
           (footer && (
             <Scroller bounces={false} style={styles.pinned}>
               <Column gap="sm" style={styles.footer}>
-                {footer}
+                <Pinned>{footer}</Pinned>
               </Column>
             </Scroller>
           ))}
@@ -112,7 +117,7 @@ const useStyles = themedStyles(({ size, space }) => ({
     paddingBottom: space.xl,
   },
   spaced: { gap: space.lg },
-  // With large text a footer scrolls too, rather than taking the whole screen.
+  // A tall footer scrolls too, rather than taking the whole screen.
   pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   footer: { paddingTop: space.md, paddingBottom: space.lg },
 }));

@@ -9,7 +9,7 @@ import {
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { useTheme } from '../theme';
 
-/** How a field says that it has the focus, or with null that it has lost it. */
+/** How a focused field or a new error asks to be kept in view, or with null to be let go. */
 export const KeepInView = createContext<(field: View | null) => void>(() => undefined);
 
 // React Native documents this method and leaves it out of its types.

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { themedStyles, useTheme, type Tone, type TypeVariant } from '../theme';
 
@@ -11,7 +11,19 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Display sizes grow less than body text, as the platforms' own do, so that words stay whole. */
-const GROWTH_LIMIT: Partial<Record<TypeVariant, number>> = { figure: 1.4, title: 1.5 };
+const DISPLAY_GROWTH: Partial<Record<TypeVariant, number>> = {
+  figure: 1.4,
+  title: 1.5,
+  heading: 1.7,
+};
+
+const PINNED_GROWTH = 1.3;
+const GrowthLimit = createContext<number | undefined>(undefined);
+
+/** Text inside stays on screen, so it grows less than the content that it would crowd out. */
+export function Pinned({ children }: { children: ReactNode }): ReactNode {
+  return <GrowthLimit value={PINNED_GROWTH}>{children}</GrowthLimit>;
+}
 
 export function Text({
   variant = 'reading',
@@ -23,9 +35,10 @@ export function Text({
 }: TextProps): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
+  const growthLimit = useContext(GrowthLimit) ?? DISPLAY_GROWTH[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={GROWTH_LIMIT[variant]}
+      maxFontSizeMultiplier={growthLimit}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...(variant === 'naskh' && ARABIC)}
       {...rest}

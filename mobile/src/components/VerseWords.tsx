@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../theme';
 import { RtlRow } from './Layout';
-import { OVERHANG, QuranText, type QuranSize } from './QuranText';
+import { OVERHANG, QuranText, useQuranEm, type QuranSize } from './QuranText';
 import { StarNumber } from './StarNumber';
 import { Text } from './Text';
 
@@ -29,7 +29,7 @@ interface WordProps {
 export function QuranWord({ word, reading, tint, size = 'verse' }: WordProps): ReactNode {
   const styles = useStyles();
   const theme = useTheme();
-  const { fontSize } = theme.quran[size];
+  const em = useQuranEm(size);
   return (
     <View style={styles.word}>
       {tint && (
@@ -38,7 +38,7 @@ export function QuranWord({ word, reading, tint, size = 'verse' }: WordProps): R
           style={[
             styles.tint,
             {
-              top: fontSize * LETTERS.top,
+              top: em * LETTERS.top,
               backgroundColor: theme.colours[`${tint.colour}Wash`],
               borderColor: theme.colours[`${tint.colour}Ink`],
               borderBottomWidth: theme.size.outline * (tint.weight ?? 1) + 1,
@@ -94,17 +94,18 @@ export function VerseWords({
   centred,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { fontScale, quran } = useTheme();
-  const { fontSize } = quran[size];
-  // Lines of Arabic alone interlock, as in print. Readings need the room between them.
-  const overlap = readings ? 0 : fontSize * OVERHANG.below;
+  const { fontSize } = useTheme().quran[size];
+  const em = useQuranEm(size);
+  // Lines of Arabic alone interlock, as in print. Readings and underlines need room between them.
+  const spaced = readings || tint || slot;
+  const overlap = spaced ? 0 : em * OVERHANG.below;
   return (
     <RtlRow
       // Without slots to stop at, a screen reader takes the verse in one breath.
       accessible={!slot}
       gap="none"
       justify={centred ? 'center' : undefined}
-      style={{ paddingBottom: overlap }}
+      style={spaced ? styles.spaced : { paddingBottom: overlap }}
     >
       {verse.words.slice(from, to + 1).map((word, offset) => {
         const index = from + offset;
@@ -127,8 +128,8 @@ export function VerseWords({
                 style={[
                   styles.marker,
                   {
-                    height: 2 * (LETTERS.middle - LETTERS.top) * fontSize * fontScale,
-                    marginTop: LETTERS.top * fontSize * fontScale,
+                    height: 2 * (LETTERS.middle - LETTERS.top) * em,
+                    marginTop: LETTERS.top * em,
                   },
                 ]}
               >
@@ -142,13 +143,14 @@ export function VerseWords({
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
+const useStyles = themedStyles(({ size, space }) => ({
+  spaced: { rowGap: space.xs },
   place: { maxWidth: '100%' },
   word: { alignItems: 'center', maxWidth: '100%' },
   tint: {
     position: 'absolute',
-    left: 0,
-    right: 0,
+    left: size.hairline,
+    right: size.hairline,
     bottom: 0,
     borderTopLeftRadius: space.sm,
     borderTopRightRadius: space.sm,

@@ -23,7 +23,7 @@ export { StarNumber } from './StarNumber';
 export { StateBadge } from './StateBadge';
 export { LoadingView, OfflineView, StateView } from './StateView';
 export { SystemBars } from './SystemBars';
-export { Text } from './Text';
+export { Pinned, Text } from './Text';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { QuranWord, VerseWords, type Tint } from './VerseWords';

@@ -8,7 +8,7 @@ import { TAB_ROUTES } from './routes';
 import type { TabRoutes } from './types';
 
 /** Five labels fit a small phone up to this size. Past it, iOS enlarges a tab that is held. */
-const GROWTH_LIMIT = 1.3;
+const GROWTH_LIMIT = 1.2;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();

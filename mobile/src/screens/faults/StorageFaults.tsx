@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Notice, Screen, StateView } from '../../components';
+import { Column, Notice, Pinned, Screen, StateView } from '../../components';
 import { useSlice, useStores } from '../../hooks/useStores';
 import { useTheme } from '../../theme';
 
@@ -40,19 +40,21 @@ export function StorageNotice(): ReactNode {
   };
   return (
     <Column role="banner" style={{ paddingTop: top + space.sm, paddingBottom: space.sm }}>
-      {unsaved ? (
-        <Notice
-          kind="problem"
-          text={t('common.storage.unsaved')}
-          action={{ label: t('common.retry'), onPress: save }}
-        />
-      ) : (
-        <Notice
-          kind="problem"
-          text={t('common.storage.damaged')}
-          onDismiss={ledger.getState().dismissDamage}
-        />
-      )}
+      <Pinned>
+        {unsaved ? (
+          <Notice
+            kind="problem"
+            text={t('common.storage.unsaved')}
+            action={{ label: t('common.retry'), onPress: save }}
+          />
+        ) : (
+          <Notice
+            kind="problem"
+            text={t('common.storage.damaged')}
+            onDismiss={ledger.getState().dismissDamage}
+          />
+        )}
+      </Pinned>
     </Column>
   );
 }

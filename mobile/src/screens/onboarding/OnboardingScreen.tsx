@@ -1,8 +1,8 @@
 import { GOAL_MINUTES, parseDisplayName, parseGoal } from '@ayah-grove/core/input';
 import type { Level } from '@ayah-grove/core/progress';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform, View, type ScrollView } from 'react-native';
 import { Button, Header, Row, Screen, useDraft } from '../../components';
 import { useSlice } from '../../hooks/useStores';
 import { themedStyles } from '../../theme';
@@ -25,6 +25,11 @@ export function OnboardingScreen(): ReactNode {
   const name = useDraft(parseDisplayName);
   const position = STEPS.indexOf(step);
   const previous = STEPS[position - 1];
+
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
 
   useEffect(() => {
     if (!previous || Platform.OS !== 'android') return;
@@ -53,6 +58,7 @@ export function OnboardingScreen(): ReactNode {
   );
   return (
     <Screen
+      scrollRef={scroller}
       header={<Header onBack={previous ? () => setStep(previous) : signOut} trailing={dashes} />}
       footer={
         <Button

@@ -76,7 +76,12 @@ export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): Rea
   );
 
   return (
-    <Screen ground="night" header={<Header onBrand onClose={navigation.goBack} />} footer={footer}>
+    <Screen
+      ground="night"
+      scrollProps={{ tabIndex: 0 }}
+      header={<Header onBrand onClose={navigation.goBack} />}
+      footer={footer}
+    >
       <Stack gap="lg" justify="center" style={styles.middle}>
         <Row justify="center">
           <Emblem size={short ? 'disc' : 'emblem'} />

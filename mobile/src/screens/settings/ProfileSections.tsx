@@ -17,6 +17,7 @@ import {
   useDraft,
 } from '../../components';
 import { useSlice } from '../../hooks/useStores';
+import { useTheme } from '../../theme';
 import { GoalPicker } from '../onboarding/GoalPicker';
 import { LevelPicker } from '../onboarding/LevelPicker';
 import { NameField } from '../onboarding/NameField';
@@ -69,12 +70,13 @@ function GoalForm({ initial, onSave }: FormProps): ReactNode {
 export function NameCard(): ReactNode {
   const { t } = useTranslation();
   const { displayName, email } = useSlice('learner', learner => learner.profile);
+  const { largeText } = useTheme();
   const { sheet, open, save } = useProfileSheet();
   return (
     <>
       <Card label={t('settings.editName', { name: displayName })} onPress={open}>
         <Row>
-          <Avatar name={displayName} size="row" />
+          {!largeText && <Avatar name={displayName} size="row" />}
           <Stack fill gap="none">
             <Name variant="heading">{displayName}</Name>
             <Text variant="note" tone="inkSoft">

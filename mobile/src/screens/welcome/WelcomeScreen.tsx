@@ -12,6 +12,7 @@ export function WelcomeScreen({ navigation }: StackProps<'Welcome'>): ReactNode 
   return (
     <Screen
       ground="night"
+      scrollProps={{ tabIndex: 0 }}
       footer={
         <Button
           kind="reward"
