@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { themedStyles } from '../theme';
+import { themedStyles, useTheme } from '../theme';
 import { TextButton, type Action } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -29,13 +29,14 @@ interface Props {
 export function Notice({ kind = 'quiet', title, text, icon, action, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { largeText } = useTheme();
   const look = KINDS[kind];
   const spoken = kind === 'problem' || kind === 'success';
   useAnnouncement(spoken ? text : undefined);
   return (
     <Card ground={look.ground} style={kind === 'message' && styles.gilded}>
       <Row align="flex-start">
-        <Icon name={icon ?? look.icon} tone={look.tone} />
+        {!largeText && <Icon name={icon ?? look.icon} tone={look.tone} />}
         <Stack fill gap="none">
           <Stack gap="none" role={spoken ? 'alert' : undefined}>
             {title !== undefined && <Text variant="button">{title}</Text>}

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useTheme } from '../theme';
 import { Scroller } from './Scroller';
+import { GrowthLimit } from './Text';
 
 export interface OverlayProps {
   visible: boolean;
@@ -55,7 +56,8 @@ export function Overlay({
 
             contentContainerStyle={styles.content}
           >
-            {children}
+            {/* A menu opened from a pinned header is not pinned itself. */}
+            <GrowthLimit value={undefined}>{children}</GrowthLimit>
           </Scroller>
         </View>
       </KeyboardAvoidingView>

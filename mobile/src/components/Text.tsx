@@ -18,7 +18,7 @@ const DISPLAY_GROWTH: Partial<Record<TypeVariant, number>> = {
 };
 
 const PINNED_GROWTH = 1.3;
-const GrowthLimit = createContext<number | undefined>(undefined);
+export const GrowthLimit = createContext<number | undefined>(undefined);
 
 /** Text inside stays on screen, so it grows less than the content that it would crowd out. */
 export function Pinned({ children }: { children: ReactNode }): ReactNode {

@@ -31,7 +31,11 @@ export const insights = {
     title: 'Your Quran, juz by juz',
     memorised: '{{count, number}} memorised',
     weak: '{{count, number}} weak',
-    spoken: 'Juz {{number}}: {{percent}} memorised, {{weak, number}} weak.',
+    spoken: {
+      whole: 'Fully memorised: juz {{numbers}}.',
+      part: 'Partly memorised: juz {{numbers}}.',
+      weak: 'Weak verses in juz {{numbers}}.',
+    },
     untouched: 'No verse is memorised or weak yet.',
   },
   verse: {

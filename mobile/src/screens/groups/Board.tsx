@@ -118,7 +118,7 @@ function Member({ groupId, member, isMe, onRemove }: MemberProps): ReactNode {
           {!largeText && <Avatar name={name} />}
           <Stack fill gap="xs">
             <View style={[styles.run, styles.naming]}>
-              <Name>{name}</Name>
+              <Name style={styles.name}>{name}</Name>
               <Text variant="note" tone="inkSoft">
                 {tags.join(' · ')}
               </Text>
@@ -142,5 +142,6 @@ const useStyles = themedStyles(({ colours, space }) => ({
   run: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   member: { padding: space.md },
   naming: { alignItems: 'baseline', columnGap: space.sm },
+  name: { maxWidth: '100%' },
   remove: { backgroundColor: colours.slipWash },
 }));

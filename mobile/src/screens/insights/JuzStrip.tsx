@@ -1,13 +1,19 @@
-import { scopeStanding, type Progress } from '@ayah-grove/core/progress';
+import { scopeStanding, type Progress, type ScopeStanding } from '@ayah-grove/core/progress';
 import { JUZ_COUNT } from '@ayah-grove/core/structure';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Pill, Row, Stack, Text } from '../../components';
-import { formatPercent } from '../../i18n';
 import { themedStyles } from '../../theme';
 
 const NUMBERED = [1, 10, 20, 30];
+
+/** A screen reader hears three short lists in place of thirty cells. */
+const SPOKEN_GROUPS = [
+  ['whole', (juz: ScopeStanding) => juz.memorised === juz.total],
+  ['part', (juz: ScopeStanding) => juz.memorised > 0 && juz.memorised < juz.total],
+  ['weak', (juz: ScopeStanding) => juz.weak > 0],
+] as const;
 
 /** A cell for each juz: its memorised share rises from the foot, and its weak share hangs from the top. */
 export const JuzStrip = memo(function JuzStrip({ progress }: { progress: Progress }): ReactNode {
@@ -19,11 +25,13 @@ export const JuzStrip = memo(function JuzStrip({ progress }: { progress: Progres
   }));
   const memorised = cells.reduce((sum, cell) => sum + cell.memorised, 0);
   const weak = cells.reduce((sum, cell) => sum + cell.weak, 0);
-  const spoken = cells
-    .filter(cell => cell.memorised + cell.weak > 0)
-    .map(cell =>
-      t('insights.juz.spoken', { ...cell, percent: formatPercent(cell.memorised / cell.total) }),
-    );
+  const spoken = SPOKEN_GROUPS.flatMap(([group, holds]) => {
+    const numbers = cells
+      .filter(holds)
+      .map(cell => cell.number)
+      .join(', ');
+    return numbers === '' ? [] : t(`insights.juz.spoken.${group}`, { numbers });
+  });
   return (
     <Card>
       <Text variant="button" heading={2}>

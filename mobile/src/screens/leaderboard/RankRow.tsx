@@ -25,9 +25,11 @@ export function RankRow({ rank, displayName: name, xp, isMe }: LeaderboardRow): 
           )}
         </Stack>
         {!largeText && <Avatar name={name} />}
-        <Row fill wrap={largeText} gap="sm" justify="space-between" style={styles.words}>
-          <Name>{name}</Name>
-          <Text variant="tag" tone="rewardInk" style={styles.xp}>
+        <Row fill wrap gap="none" style={styles.words}>
+          <Stack style={styles.name}>
+            <Name>{name}</Name>
+          </Stack>
+          <Text variant="tag" tone="rewardInk">
             {t('common.xp', { count: xp })}
           </Text>
         </Row>
@@ -39,7 +41,8 @@ export function RankRow({ rank, displayName: name, xp, isMe }: LeaderboardRow): 
 const useStyles = themedStyles(({ colours, size, space }) => ({
   card: { padding: space.sm, paddingRight: space.lg },
   own: { borderWidth: size.hairline, borderColor: colours.action },
-  xp: { flexShrink: 0 },
   rank: { minWidth: size.avatar },
-  words: { paddingLeft: space.xs },
+  words: { columnGap: space.sm, paddingLeft: space.xs },
+  // The XP drops below a name that it would leave with less than this.
+  name: { flexGrow: 1, flexBasis: '50%' },
 }));

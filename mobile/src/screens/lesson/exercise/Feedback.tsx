@@ -4,7 +4,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Button, IconDisc, Row, Stack, Text, useAnnouncement } from '../../../components';
+import { Button, IconDisc, Row, Text, useAnnouncement } from '../../../components';
 import { themedStyles } from '../../../theme';
 import { PINNED_TEXT } from '../pinnedText';
 import { useFocusOn } from '../useFocusOn';
@@ -73,21 +73,20 @@ export function Feedback({ question, verdict, mistakes, onContinue }: Props): Re
             tone="onSolid"
             fill={isRight ? 'action' : 'slip'}
           />
-          <Stack fill gap="none">
+          <Row fill wrap gap="none" justify="space-between">
             <Text variant="heading" tone={isRight ? 'actionInk' : 'slipInk'} {...PINNED_TEXT}>
               {title}
             </Text>
-            {!isRight && (
-              <Text variant="note" {...PINNED_TEXT}>
+            {isRight ? (
+              <Text variant="heading" tone="rewardInk" {...PINNED_TEXT}>
+                {note}
+              </Text>
+            ) : (
+              <Text variant="note" style={styles.ownLine} {...PINNED_TEXT}>
                 {note}
               </Text>
             )}
-          </Stack>
-          {isRight && (
-            <Text variant="heading" tone="rewardInk" {...PINNED_TEXT}>
-              {note}
-            </Text>
-          )}
+          </Row>
         </Row>
       }
       button={<Continue isRight={isRight} onPress={onContinue} />}
@@ -102,5 +101,6 @@ export function Feedback({ question, verdict, mistakes, onContinue }: Props): Re
 
 const useStyles = themedStyles(({ space }) => ({
   heading: { paddingTop: space.lg, paddingBottom: space.sm },
+  ownLine: { width: '100%' },
   deaf: { pointerEvents: 'none' },
 }));

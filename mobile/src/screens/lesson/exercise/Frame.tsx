@@ -106,6 +106,7 @@ export function Frame({
       scrollProps={{
         style: [styles.scroller, !isTyping && styles.reserved],
         tabIndex: 0,
+        onContentSizeChange: follow,
         onLayout: event => {
           room.current = event.nativeEvent.layout.height;
           follow();
