@@ -70,9 +70,11 @@ export const studyCases: Cases = {
     expect(days).toMatchObject([{ date: '2027-03-10', seconds: 180 }]);
   },
 
-  async "a verse's mistakes come in pages, beyond a week only with premium"({ person }) {
+  async "a verse's mistakes come in pages, beyond a week only with premium"({ person, clock }) {
     const amina = await person('Amina');
     await addHistory(amina, ...times(12, daysAgo => ({ daysAgo, misses: { 2: 5 } })));
+    // The 7-day limit is inclusive, and the last mistake at daysAgo 7 lies exactly on it.
+    clock.now += 1;
     const page = (before?: number, ayah = 2) =>
       amina.call('listMistakes', { params: { surah: 112, ayah }, query: { before } });
     expect((await page()).mistakes).toHaveLength(7 * 5);
