@@ -158,6 +158,19 @@ test.describe('answering', () => {
     await expect(page.getByTestId('score')).toContainText('3 of 3 right+30 XP');
   });
 
+  test('a wrong phrase of 2:255 is logged when the learner leaves in mid-verse', async ({
+    world,
+  }) => {
+    const page = await reviseWord(world, [2, 255, 3]);
+    await reachTiles(page);
+    await fillIn(page, { wrongly: true });
+    for (const name of ['Check', 'Close', 'Leave']) await button(page, name).click();
+
+    await page.getByRole('tab', { name: 'Insights' }).click();
+    // `reviseWord` seeds the first mistake.
+    await expect(page.getByRole('button', { name: '2:255' })).toContainText('2 mistakes');
+  });
+
   test('typing takes ordinary spelling, and Latin letters get a hint and the options', async ({
     world,
   }) => {

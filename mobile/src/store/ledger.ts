@@ -4,6 +4,7 @@ import { GOAL_MINUTES } from '@ayah-grove/core/input';
 import {
   NO_PROGRESS,
   type KnownMark,
+  type Outcome,
   type Plan,
   type Progress,
   type Session,
@@ -20,6 +21,16 @@ export interface Study {
   before: (VerseRef & { state: VerseState })[];
   xp: number;
   seconds: number;
+}
+
+/** A Complete the Verse answer that has at least one wrong phrase and phrases still unanswered. */
+export interface PartialAnswer {
+  study: Study;
+  outcome: Outcome;
+  /** When the latest wrong phrase was marked, in epoch milliseconds. */
+  markedAt: number;
+  /** Fixed in advance, so that the server deduplicates a commit that a crash makes the app repeat. */
+  sessionId: string;
 }
 
 export interface RejectedSession {
@@ -45,6 +56,7 @@ export interface Ledger {
   rejected: readonly RejectedSession[];
   /** Lessons left half-way, the last studied first. */
   unfinished: readonly Study[];
+  partialAnswer: PartialAnswer | null;
   announcedMessages: readonly string[];
 }
 
@@ -68,6 +80,7 @@ export const EMPTY_LEDGER: Ledger = {
   dismissedMessages: [],
   rejected: [],
   unfinished: [],
+  partialAnswer: null,
   announcedMessages: [],
 };
 

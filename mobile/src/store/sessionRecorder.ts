@@ -25,7 +25,7 @@ const UNFINISHED_KEPT = 100;
 /** Writes study into the open session. Each call returns the study as it then stands. */
 export interface SessionRecorder {
   addSeconds(study: Study, seconds: number, endedAgo: number): Study;
-  addAnswer(study: Study, outcome: Outcome): Study;
+  addAnswer(study: Study, outcome: Outcome, answeredAt: number): Study;
 }
 
 function withStudy(unfinished: readonly Study[], study: Study): readonly Study[] {
@@ -82,7 +82,7 @@ export function createSessionRecorder(
       );
     },
 
-    addAnswer(study, outcome) {
+    addAnswer(study, outcome, answeredAt) {
       const { surah, ayah, state } = verseProgress(learner.getState().progress, outcome);
       const seen = study.before.some(verse => verse.surah === surah && verse.ayah === ayah);
       const answered: Study = {
@@ -90,10 +90,13 @@ export function createSessionRecorder(
         run: { ...study.run, outcomes: [...study.run.outcomes, outcome] },
         before: seen ? study.before : [...study.before, { surah, ayah, state }],
       };
-      const place = { first: study.run.outcomes.length === 0, last: isRunFinished(answered.run) };
-      const at = clock.now();
-      return record(answered, { from: at, at }, (session, moment) =>
-        recordAnswer(session, outcome, place, moment),
+      const position = {
+        first: study.run.outcomes.length === 0,
+        last: isRunFinished(answered.run),
+      };
+      update(() => ({ partialAnswer: null }));
+      return record(answered, { from: answeredAt, at: answeredAt }, (session, moment) =>
+        recordAnswer(session, outcome, position, moment),
       );
     },
   };

@@ -63,6 +63,7 @@ export function createStores(services: Services): Stores {
       // Boards show the user's own name, minutes and XP, which a sync may just have changed.
       sync.subscribe(({ status }) => status === 'idle' && queries.invalidateQueries()),
     ];
+    study.getState().commitPartialAnswer();
     catchUp();
     return () => {
       for (const stop of stops) stop();

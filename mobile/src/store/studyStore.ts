@@ -1,5 +1,6 @@
 import { isRunFinished, revisionSeconds, type Lesson } from '@ayah-grove/core/lesson';
 import {
+  beginSession,
   lessonsLeft,
   readStopwatch,
   SECOND,
@@ -34,6 +35,10 @@ export interface StudyState {
   beginTimedRevision(minutes: number): boolean;
   /** Records the answer to question `position` of the run. A repeated call does nothing. */
   answer(outcome: Outcome, position: number): void;
+  /** Stores the mistakes of an unfinished question. `answer` replaces them with its full outcome. */
+  savePartialAnswer(outcome: Outcome): void;
+  /** Records the stored partial answer, if any, as the wrong answer to its abandoned question. */
+  commitPartialAnswer(): void;
   /** Counts active time until the returned function is called. */
   attend(): Unsubscribe;
   /** The learner touched the screen or a key. */
@@ -111,9 +116,28 @@ export function createStudyStore(
         countTime(true);
         const { current } = get();
         if (current?.run.outcomes.length !== position || isRunFinished(current.run)) return;
-        const answered = recorder.addAnswer(current, outcome);
+        const answered = recorder.addAnswer(current, outcome, clock.now());
         set({ current: answered });
         if (isRunFinished(answered.run)) seal();
+      },
+
+      savePartialAnswer(outcome) {
+        const { current: study } = get();
+        if (!study) return;
+        const partialAnswer = { study, outcome, markedAt: clock.now(), sessionId: newId() };
+        ledger.getState().update(() => ({ partialAnswer }));
+      },
+
+      commitPartialAnswer() {
+        const { partialAnswer } = ledger.getState().ledger;
+        if (!partialAnswer) return;
+        const { outcome, markedAt, sessionId } = partialAnswer;
+        // `current` is null after a restart. Otherwise it is the same run with later active time.
+        const study = get().current ?? partialAnswer.study;
+        const open = beginSession(sessionId, study.run, markedAt);
+        ledger.getState().update(previous => ({ ...sealed(previous), open }));
+        set({ current: recorder.addAnswer(study, outcome, markedAt) });
+        seal();
       },
 
       attend() {

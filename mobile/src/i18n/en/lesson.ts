@@ -69,7 +69,7 @@ export const lesson = {
   leave: {
     lesson: {
       title: 'Leave this lesson?',
-      body: 'Your answers are saved. You can carry on from this question.',
+      body: 'Your answers are saved. You can carry on where you left off.',
     },
     revision: {
       title: 'Leave this revision?',

@@ -1,6 +1,6 @@
 import { isRunFinished, nextQuestion, type Outcome, type Run } from '@ayah-grove/core/lesson';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
 import { useActiveTime } from '../../hooks/useActiveTime';
@@ -25,6 +25,8 @@ export function ExerciseScreen({ navigation }: StackProps<'Exercise'>): ReactNod
   const [isTyping, setTyping] = useState(false);
   const [exit, setExit] = useState<NavigationAction>();
   usePreventRemove(isUnderWay, ({ data }) => setExit(data.action));
+  const { savePartialAnswer, commitPartialAnswer } = study.getState();
+  useEffect(() => () => commitPartialAnswer(), [commitPartialAnswer]);
 
   const handlers = {
     onTouch: useActiveTime(),
@@ -47,7 +49,12 @@ export function ExerciseScreen({ navigation }: StackProps<'Exercise'>): ReactNod
           {...handlers}
         />
       ) : (
-        <CompleteVerse key={position} question={question} {...handlers} />
+        <CompleteVerse
+          key={position}
+          question={question}
+          onPhraseMissed={savePartialAnswer}
+          {...handlers}
+        />
       )}
       <Dialog
         visible={exit !== undefined}

@@ -1,8 +1,10 @@
 import {
   mistakeIn,
   moveTileAnswer,
+  outcomeOf,
   startTileAnswer,
   tilesToGo,
+  type Outcome,
   type TileQuestion,
 } from '@ayah-grove/core/lesson';
 import { getVerse } from '@ayah-grove/core/quran';
@@ -20,10 +22,13 @@ import { RecitedLines } from './RecitedLines';
 import { Bank, Tray } from './Tiles';
 import { useAnswer, type AnswerHandlers } from './useAnswer';
 
-export function CompleteVerse({
-  question,
-  ...handlers
-}: AnswerHandlers & { question: TileQuestion }): ReactNode {
+interface Props extends AnswerHandlers {
+  question: TileQuestion;
+  /** Called with all mistakes so far after each wrong phrase other than the verse's last. */
+  onPhraseMissed: (partialOutcome: Outcome) => void;
+}
+
+export function CompleteVerse({ question, onPhraseMissed, ...handlers }: Props): ReactNode {
   const { t } = useTranslation();
   const [answer, move] = useAnswer(moveTileAnswer, startTileAnswer(question), handlers);
   const { part, tray, mistakes, isMarked, outcome } = answer;
@@ -35,6 +40,10 @@ export function CompleteVerse({
     bankViews,
     onToggle: (tile: number) => move({ type: 'toggle', tile }),
   };
+
+  useEffect(() => {
+    if (mistakes.length > 0 && !outcome) onPhraseMissed(outcomeOf(question, mistakes));
+  }, [mistakes, outcome, question, onPhraseMissed]);
 
   // A right phrase gets no feedback bar: the next one comes at once, so the recitation flows.
   const followsRight = part > 0 && !mistakeIn(answer, part - 1);
