@@ -13,9 +13,6 @@ import { GoalCard } from './GoalCard';
 import { RevisionCards } from './RevisionCards';
 import { WeekCard } from './WeekCard';
 
-/** The greeting is pinned, so it grows less than the cards that it would crowd out. */
-const GREETING_GROWTH = 1.3;
-
 export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const learner = useLearner();
@@ -44,10 +41,10 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
         />
       }
     >
-      <Text variant="note" tone="inkSoft" maxFontSizeMultiplier={GREETING_GROWTH}>
+      <Text variant="note" tone="inkSoft">
         {t('home.salam')}
       </Text>
-      <Text variant="heading" heading={1} maxFontSizeMultiplier={GREETING_GROWTH}>
+      <Text variant="heading" heading={1}>
         {isolate(profile.displayName)}
       </Text>
     </Header>

@@ -22,7 +22,6 @@ import type { StackProps } from '../../navigation/types';
 import { themedStyles, useTheme } from '../../theme';
 import { Appear } from './Appear';
 import { LatinLines } from './LatinLines';
-import { PINNED_TEXT } from './pinnedText';
 import { LineToggles } from './reading/LineToggles';
 import { VerseCard } from './reading/VerseCard';
 
@@ -73,12 +72,12 @@ export function LessonScreen({ navigation, route }: StackProps<'Lesson'>): React
             style={styles.title}
           >
             <Row gap="xs">
-              <Text variant="heading" heading={1} {...PINNED_TEXT}>
+              <Text variant="heading" heading={1}>
                 {title}
               </Text>
               <Icon name="chevron-forward" tone="actionInk" size="iconSmall" />
             </Row>
-            <Text variant="note" tone="inkSoft" {...PINNED_TEXT}>
+            <Text variant="note" tone="inkSoft">
               {subtitle}
             </Text>
           </Touchable>

@@ -32,6 +32,7 @@ export function SummaryScreen({ navigation }: StackProps<'Summary'>): ReactNode 
   return (
     <Screen
       ground="forest"
+      scrollProps={{ tabIndex: 0 }}
       footer={
         <>
           <Button

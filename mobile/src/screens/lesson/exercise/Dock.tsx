@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, IconDisc } from '../../../components';
+import { Column, IconDisc, Pinned } from '../../../components';
 import { themedStyles, useTheme } from '../../../theme';
 import { Appear } from '../Appear';
 
@@ -55,9 +55,13 @@ export function Dock({ ground = 'panel', testID, heading, button, children }: Pr
   const fill = { backgroundColor: colours[ground], paddingBottom: bottom };
   const inside = (
     <>
-      <Column>{heading}</Column>
+      <Column>
+        <Pinned>{heading}</Pinned>
+      </Column>
       {children && <Middle isText={isFeedback}>{children}</Middle>}
-      <Column style={styles.foot}>{button}</Column>
+      <Column style={styles.foot}>
+        <Pinned>{button}</Pinned>
+      </Column>
     </>
   );
   return isFeedback ? (

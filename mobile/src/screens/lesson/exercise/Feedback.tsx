@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button, IconDisc, Row, Text, useAnnouncement } from '../../../components';
 import { themedStyles } from '../../../theme';
-import { PINNED_TEXT } from '../pinnedText';
 import { useFocusOn } from '../useFocusOn';
 import { Dock } from './Dock';
 import { Slip } from './Slip';
@@ -74,15 +73,15 @@ export function Feedback({ question, verdict, mistakes, onContinue }: Props): Re
             fill={isRight ? 'action' : 'slip'}
           />
           <Row fill wrap gap="none" justify="space-between">
-            <Text variant="heading" tone={isRight ? 'actionInk' : 'slipInk'} {...PINNED_TEXT}>
+            <Text variant="heading" tone={isRight ? 'actionInk' : 'slipInk'}>
               {title}
             </Text>
             {isRight ? (
-              <Text variant="heading" tone="rewardInk" {...PINNED_TEXT}>
+              <Text variant="heading" tone="rewardInk">
                 {note}
               </Text>
             ) : (
-              <Text variant="note" style={styles.ownLine} {...PINNED_TEXT}>
+              <Text variant="note" style={styles.ownLine}>
                 {note}
               </Text>
             )}

@@ -17,7 +17,6 @@ import { formatVerse } from '../../../i18n';
 import { themedStyles, useTheme } from '../../../theme';
 import { Appear } from '../Appear';
 import { FocusStop } from '../FocusStop';
-import { PINNED_TEXT } from '../pinnedText';
 import { Cue } from './Cue';
 
 function RunBar(): ReactNode {
@@ -42,10 +41,10 @@ const Top = memo(function Top({
       </Header>
       <FocusStop on={takesFocus}>
         <Row wrap gap="none" justify="space-between">
-          <Text variant="eyebrow" tone="actionInk" heading={1} {...PINNED_TEXT}>
+          <Text variant="eyebrow" tone="actionInk" heading={1}>
             {t(`common.exercise.${question.type}`)}
           </Text>
-          <Text variant="tag" testID="reference" {...PINNED_TEXT}>
+          <Text variant="tag" testID="reference">
             {formatVerse(question)}
           </Text>
         </Row>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { Icon, Row, Text, Touchable, type Action } from '../../../components';
 import { themedStyles } from '../../../theme';
 import { FocusStop } from '../FocusStop';
-import { PINNED_TEXT } from '../pinnedText';
 
 interface Props {
   text: string;
@@ -19,18 +18,16 @@ export function Instruction({ text, detail, focusOn, link: { icon, ...link } }: 
   return (
     <Row gap="sm">
       <FocusStop on={focusOn} role="status" style={styles.text}>
-        <Text variant="tag" {...PINNED_TEXT}>
-          {text}
-        </Text>
+        <Text variant="tag">{text}</Text>
         {detail && (
-          <Text variant="note" tone="inkSoft" {...PINNED_TEXT}>
+          <Text variant="note" tone="inkSoft">
             {detail}
           </Text>
         )}
       </FocusStop>
       <Touchable {...link} style={styles.link}>
         {icon && <Icon name={icon} tone={tone} size="iconSmall" />}
-        <Text variant="tag" tone={tone} {...PINNED_TEXT}>
+        <Text variant="tag" tone={tone}>
           {link.label}
         </Text>
       </Touchable>
