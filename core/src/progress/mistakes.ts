@@ -25,14 +25,25 @@ export const newestFirst = (mistakes: readonly Mistake[]): Mistake[] =>
       compareText(a.type + a.given, b.type + b.given),
   );
 
-/** The newest `count`, and any made at the same instant as the last, so that time can page them. */
-export function newestMistakes(mistakes: readonly Mistake[], count = RECENT_MISTAKES): Mistake[] {
-  const sorted = newestFirst(mistakes);
+function takeNewest(sorted: Mistake[], count: number): Mistake[] {
   const last = sorted[count - 1];
-  return last ? sorted.filter(mistake => mistake.createdAt >= last.createdAt) : sorted;
+  if (!last) return sorted;
+  return sorted.slice(0, sorted.findLastIndex(({ createdAt }) => createdAt === last.createdAt) + 1);
 }
 
-export const withMistakes = (
+/** The newest `count`, and any made at the same instant as the last, so that time can page them. */
+export const newestMistakes = (mistakes: readonly Mistake[], count = RECENT_MISTAKES): Mistake[] =>
+  takeNewest(newestFirst(mistakes), count);
+
+/** Merges `added` into the sorted `recent`. It runs on every answer, so only the overlap is sorted. */
+export function withMistakes(
   recent: readonly Mistake[],
   added: readonly Mistake[],
-): readonly Mistake[] => (added.length === 0 ? recent : newestMistakes([...added, ...recent]));
+): readonly Mistake[] {
+  if (added.length === 0) return recent;
+  const oldestAddedAt = added.reduce((min, { createdAt }) => Math.min(min, createdAt), Infinity);
+  const firstOlderIndex = recent.findIndex(({ createdAt }) => createdAt < oldestAddedAt);
+  const overlapCount = firstOlderIndex === -1 ? recent.length : firstOlderIndex;
+  const head = newestFirst([...added, ...recent.slice(0, overlapCount)]);
+  return takeNewest(head.concat(recent.slice(overlapCount)), RECENT_MISTAKES);
+}

@@ -6,8 +6,11 @@ import {
   MINUTE,
   type LocalDate,
   type Progress,
+  type Session,
+  type Work,
 } from '@ayah-grove/core/progress';
 import type { Scope } from '@ayah-grove/core/structure';
+import memoizeOne from 'memoize-one';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Services } from '../services/services';
@@ -48,8 +51,14 @@ export function createLearnerStore(
   ledgerStore: StoreApi<LedgerState>,
   sync: StoreApi<SyncState>,
 ): StoreApi<LearnerState> {
-  // Only the open session changes with each answer, so everything beneath it is kept.
-  let beneath: { inputs: unknown[]; progress: Progress } | undefined;
+  // Only the open session changes with each answer, so the queued work is cached separately.
+  const applyQueuedWork = memoizeOne(
+    (snapshot: Progress, sessions: Work['sessions'], marks: Work['marks'], plans: Work['plans']) =>
+      applyWork(snapshot, { sessions, marks, plans }),
+  );
+  const applyOpenSession = memoizeOne((progress: Progress, open: Session | null) =>
+    open ? applyWork(progress, { sessions: [open] }) : progress,
+  );
 
   function timeOf(profile: Profile) {
     const now = clock.now();
@@ -58,15 +67,11 @@ export function createLearnerStore(
 
   function viewOf(ledger: Ledger, shown?: Profile): LearnerView {
     const { snapshot, queue, marks, plans, open, unfinished, rejected } = ledger;
-    const inputs = [snapshot, queue, marks, plans];
-    if (!beneath || !shallow(beneath.inputs, inputs)) {
-      beneath = { inputs, progress: applyWork(snapshot, { sessions: queue, marks, plans }) };
-    }
     const profile = { ...ledger.profile, ...ledger.profileEdit };
     return {
       profile: shown && shallow(shown, profile) ? shown : profile,
       onboarded: profile.displayName !== '',
-      progress: open ? applyWork(beneath.progress, { sessions: [open] }) : beneath.progress,
+      progress: applyOpenSession(applyQueuedWork(snapshot, queue, marks, plans), open),
       fetched: ledger.cursor !== null,
       unsent: queue.length + marks.length,
       unfinished,
