@@ -15,7 +15,7 @@ const TELLS = {
   otherRole: 3,
   clash: 2.5,
   outsideSurah: 2,
-  untied: 2,
+  untied: 3,
   fewerUses: 2,
   size: 0.25,
 };
