@@ -1,5 +1,7 @@
 import { basmalaOf, getVerse, type Verse } from '../quran';
 import { verseId, type VerseRef } from '../quran/structure';
+import { expandToBoundaries, shrinkToBoundaries } from './boundaries';
+import type { Span } from './spans';
 import { lettersOf, tokensOf, type Token } from './tokens';
 
 const CUE_WORDS = 3;
@@ -8,17 +10,31 @@ const CUE_WORDS = 3;
 export const verseBefore = ({ surah, ayah }: VerseRef): Verse | undefined =>
   ayah > 1 ? getVerse(surah, ayah - 1) : basmalaOf(surah);
 
+/** Returns the maximal runs of `tokens` whose letters are not in `excludedLetters`. */
+function findSpansWithout(tokens: Token[], excludedLetters: ReadonlySet<string>): Span[] {
+  const spans: Span[] = [];
+  for (const token of tokens) {
+    if (excludedLetters.has(lettersOf(token))) continue;
+    const lastSpan = spans.at(-1);
+    if (lastSpan?.to === token.index - 1) lastSpan.to = token.index;
+    else spans.push({ from: token.index, to: token.index });
+  }
+  return spans;
+}
+
 /** The end of the verse before or, where that holds a word on offer, its last part that does not. */
 export function cueFor(ref: VerseRef, onOffer: Token[]): Token[] {
   const before = verseBefore(ref);
   if (!before) return [];
-  const secret = new Set(onOffer.map(lettersOf));
-  const parts: Token[][] = [[]];
-  for (const token of tokensOf(verseId(before))) {
-    if (secret.has(lettersOf(token))) parts.unshift([]);
-    else parts[0]?.push(token);
-  }
-  // One word alone hardly places a verse, so it serves only when nothing longer is safe.
-  const part = parts.find(({ length }) => length > 1) ?? parts.find(({ length }) => length > 0);
-  return part?.slice(-CUE_WORDS) ?? [];
+  const tokens = tokensOf(verseId(before));
+  const spans = findSpansWithout(tokens, new Set(onOffer.map(lettersOf))).flatMap(
+    span => shrinkToBoundaries(before, span) ?? [],
+  );
+  // A single word rarely identifies a verse, so it is used only if no longer span exists.
+  const span = spans.findLast(({ from, to }) => to > from) ?? spans.at(-1);
+  if (!span) return [];
+  const isBasmala = before.surah === 1 && before.ayah === 1;
+  const from = isBasmala ? span.from : Math.max(span.from, span.to - CUE_WORDS + 1);
+  const cue = expandToBoundaries(before, { from, to: span.to });
+  return tokens.slice(cue.from, cue.to + 1);
 }

@@ -1,4 +1,5 @@
 export type { Outcome, RevisionTarget } from '../progress';
+export { expandToBoundaries } from './boundaries';
 export { verseBefore } from './cue';
 export { lessonMinutes, revisionSeconds } from './estimates';
 export { moveGapAnswer, openGaps, startGapAnswer, type GapAnswer, type GapMove } from './gapAnswer';

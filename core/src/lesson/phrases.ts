@@ -1,5 +1,6 @@
 import type { Level } from '../progress';
 import { pausesAfter, type Verse } from '../quran';
+import { canSplitBefore } from './boundaries';
 import { cheapestCut, type Span } from './spans';
 import { shapeOf } from './wordShape';
 
@@ -11,13 +12,17 @@ const WORDS: Record<Level, { ideal: number; most: number }> = {
 
 // Words that lean on the next one, so that a phrase ending on them would hang in the air.
 const PARTICLE =
-  /^[وف]?(?:فى|من|عن|على|إلى|مع|عند|بين|بعد|دون|غير|كل|بكل|حتى|إلا|لا|لم|لن|ما|بما|إن|أن|أو|أم|ثم|قد|لقد|لو|إذ|إذا|يأيها|ٱلذى|ٱلتى|ٱلذين)$/;
+  /^[وف]?(?:فى|من|عن|على|إلى|مع|عند|بين|بعد|دون|كل|بكل|حتى|إلا|بما|إن|أن|أو|أم|ثم|قد|لقد|لو|إذ|إذا|يأيها|ٱلذى|ٱلتى|ٱلذين)$/;
 const CLAUSE_START = /^(?:[وف]\u064E|ث\u064Fم\u0651|أ\u064Eو\u0652$|إ\u0650[نذ])/;
+
+/** Exceeds any sum of the other costs. It is finite so that every verse has a solution. */
+const FORBIDDEN_CUT_COST = 10_000;
 
 /** How badly a cut after this word breaks the sense. */
 function costOfCut(verse: Verse, index: number): number {
   const next = verse.words[index + 1];
   if (next === undefined || pausesAfter(verse, index)) return 0;
+  if (!canSplitBefore(verse, index + 1)) return FORBIDDEN_CUT_COST;
   if (PARTICLE.test(shapeOf(verse.words[index] ?? '').letters)) return 90;
   return CLAUSE_START.test(next) ? 25 : 50;
 }

@@ -1,3 +1,4 @@
+import { expandToBoundaries } from '@ayah-grove/core/lesson';
 import type { Verse } from '@ayah-grove/core/quran';
 import type { ReactNode } from 'react';
 import { Card, VerseWords, type Tint } from '../../components';
@@ -11,13 +12,14 @@ interface Props extends Excerpt, Pick<Tint, 'colour'> {
 }
 
 /** A few words of a verse on parchment, inside another card. */
-export function VerseExcerpt({ marked, colour, ...words }: Props): ReactNode {
+export function VerseExcerpt({ verse, from, to, marked, colour }: Props): ReactNode {
   const styles = useStyles();
   const { showTransliteration } = usePreferences();
   return (
     <Card ground="parchment" style={styles.strip}>
       <VerseWords
-        {...words}
+        verse={verse}
+        {...expandToBoundaries(verse, { from, to })}
         size="tile"
         readings={showTransliteration}
         tint={index => (marked.includes(index) ? { colour } : undefined)}
