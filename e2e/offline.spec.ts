@@ -5,7 +5,7 @@ const home = page => page.getByRole('tab', { name: 'Home' });
 const xp = (page, amount: number) => page.getByText(`${amount} XP`, { exact: true });
 const unsentSign = page => page.getByText(/waiting to sync/);
 
-test('check 9: a lesson done in airplane mode syncs once', async ({ world }) => {
+test('acceptance 9: a lesson done in airplane mode syncs once', async ({ world }) => {
   const account = await world.account();
   const page = await world.open({ as: account });
   await expect(button(page, 'Start your first surah')).toBeVisible();

@@ -13,8 +13,7 @@ import {
 /** Noon UTC on a Monday. */
 export const NOON = Date.UTC(2027, 0, 4, 12);
 
-export const uuidOf = (number: number) =>
-  `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
+const uuidOf = (number: number) => `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
 
 export const right = (surah: number, ayah: number) => ({
   surah,

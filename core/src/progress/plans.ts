@@ -7,7 +7,7 @@ export interface Plan {
   openedAt: number;
 }
 
-export const scopeKey = (scope: Scope): string => `${scope.type}-${scope.number}`;
+const scopeKey = (scope: Scope): string => `${scope.type}-${scope.number}`;
 
 /** One plan a scope, the last opened first. */
 export function latestPlans(plans: readonly Plan[]): Plan[] {

@@ -6,7 +6,7 @@ import { everyVerse } from './standing';
 import { missedWords, STREAK_TO_MEMORISE, type VerseProgress } from './verse';
 
 export const REVISION_MINUTES = [2, 5, 10, 20] as const;
-export const WEAK_REVISION_VERSES = 10;
+const WEAK_REVISION_VERSES = 10;
 const FOLLOW_UP_DAYS = [1, 3, 7];
 
 export interface RevisionTarget extends VerseRef {

@@ -11,7 +11,7 @@ export type SessionKind = (typeof SESSION_KINDS)[number];
 
 export const MAX_SESSION_ANSWERS = 1000;
 export const MAX_SESSION_DATES = 8;
-export const MAX_WORD_LENGTH = 64;
+const MAX_WORD_LENGTH = 64;
 
 export interface WordMistake {
   wordIndex: number;

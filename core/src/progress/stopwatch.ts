@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from './calendar';
 
-export const IDLE_AFTER = 2 * MINUTE;
+const IDLE_AFTER = 2 * MINUTE;
 
 /** Counts active time on a monotonic clock. It pauses two minutes after the last touch. */
 export interface Stopwatch {

@@ -1,12 +1,6 @@
-export {
-  differingWords,
-  findMixUp,
-  lookAlikeWords,
-  similarVerses,
-  type WordRef,
-} from './lookAlikes';
+export { differingWords, findMixUp, lookAlikeWords, similarVerses } from './lookAlikes';
 export { searchJuz, searchSurahs } from './search';
-export { getSurah, type Surah } from './surahs';
+export { getSurah } from './surahs';
 export { acceptsTyped, typedProblem } from './typed';
 export {
   basmalaOf,
@@ -14,7 +8,6 @@ export {
   pausesAfter,
   readingOf,
   TANZIL_NOTICE,
-  withSigns,
   wordsOf,
   type Verse,
 } from './verses';

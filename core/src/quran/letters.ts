@@ -1,6 +1,5 @@
 import { rewrite, type Rule } from './rewrite';
 
-// Ranges are spelled out because older Hermes has no \p{…}.
 const FOLDS: Rule[] = [
   // Latin accents, vowels, Quranic marks and tatweel
   [/[\u0300-\u036F\u0610-\u061A\u064B-\u065F\u0670\u06D6-\u06ED\u08D3-\u08FF\u0640]/g, ''],

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { getSurah } from './surahs';
 import { ALL_VERSES, verseAt } from './test/verses';
-import { basmalaOf, getVerse, pausesAfter, readingOf, TANZIL_NOTICE, withSigns } from './verses';
+import { basmalaOf, getVerse, pausesAfter, readingOf, TANZIL_NOTICE } from './verses';
 import { heardAs } from './words';
 
 describe('the text', () => {
@@ -20,9 +20,14 @@ describe('the text', () => {
   });
 
   test('is redrawn exactly by its words and their signs', () => {
-    const differing = ALL_VERSES.filter(
-      verse => verse.words.map((_, index) => withSigns(verse, index)).join(' ') !== verse.arabic,
-    );
+    const differing = ALL_VERSES.filter(({ words, signs, arabic }) => {
+      const tokens = words.flatMap((word, index) => [
+        signs[index].before,
+        word,
+        signs[index].after,
+      ]);
+      return tokens.filter(Boolean).join(' ') !== arabic;
+    });
     expect(differing).toEqual([]);
   });
 

@@ -61,12 +61,6 @@ export function readingOf(word: string): string | undefined {
   return id < 0 ? undefined : text.readings[id]?.split('|')[wordsOf(id).indexOf(word)];
 }
 
-/** A word with its signs. A verse's words, drawn like this, give back its text exactly. */
-export function withSigns({ words, signs }: Verse, wordIndex: number): string {
-  const around = signs[wordIndex];
-  return [around?.before, words[wordIndex], around?.after].filter(Boolean).join(' ');
-}
-
 // Every pause sign but ۙ, which means "do not stop".
 const STOP_SIGN = /[\u06D6-\u06D8\u06DA-\u06DC]/;
 

@@ -51,11 +51,7 @@ export function Overlay({
           onAccessibilityEscape={onClose}
           style={[styles.panel, styles[`${place}Panel`], clear]}
         >
-          <Scroller
-            bounces={false}
-
-            contentContainerStyle={styles.content}
-          >
+          <Scroller bounces={false} contentContainerStyle={styles.content}>
             {/* A menu opened from a pinned header is not pinned itself. */}
             <GrowthLimit value={undefined}>{children}</GrowthLimit>
           </Scroller>

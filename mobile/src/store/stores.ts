@@ -10,7 +10,7 @@ import { createPurchases, type Purchases } from './purchases';
 import { createStudyStore, type StudyState } from './studyStore';
 import { createSyncStore, type SyncState } from './syncStore';
 
-export { failureOf, type FailureCode } from '../api/api';
+export { failureOf } from '../api/api';
 
 export interface States {
   preferences: PreferencesState;

@@ -22,9 +22,6 @@ import { failureMessage } from '../../i18n';
 import type { StackProps } from '../../navigation/types';
 import { useGroupAction } from './useGroupAction';
 
-/** Any larger, and a whole code no longer fits the field on a small phone. */
-const CODE_GROWTH_LIMIT = 1.4;
-
 /** Another invite link, opened while this screen is up, starts it afresh. */
 export function JoinScreen(props: StackProps<'Join'>): ReactNode {
   return <JoinForm key={props.route.params?.code} {...props} />;
@@ -98,7 +95,6 @@ function JoinForm({ navigation, route }: StackProps<'Join'>): ReactNode {
         autoFocus={!linked}
         autoCapitalize="characters"
         autoComplete="off"
-        maxFontSizeMultiplier={CODE_GROWTH_LIMIT}
         enterKeyHint="search"
         label={t('groups.join.label')}
         hint={t('groups.join.hint', { count: INVITE_CODE_LENGTH })}

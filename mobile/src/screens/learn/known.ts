@@ -31,7 +31,7 @@ export function tickOf(ticks: Ticks, scopes: Scope[]): Ticks[number] {
   return scopes.some(scope => holds(ticks, scope, 'ticked')) ? 'ticked' : 'studied';
 }
 
-export function withChange(ticks: Ticks, { scopes, known }: Change): Ticks {
+function withChange(ticks: Ticks, { scopes, known }: Change): Ticks {
   const changed = [...ticks];
   for (const { first, last } of scopes.map(scopeSpan)) {
     for (let id = first; id <= last; id++) {

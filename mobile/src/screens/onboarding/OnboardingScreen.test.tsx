@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { handOver } from '../../../../dev/accounts/handOver';
 import { memoryStorage } from '../../../../dev/standIns/storage';
 import { storedTokens } from '../../../../dev/standIns/tokens';
-import { newBackend, press, renderApp, type } from '../../../test/renderApp';
+import { newBackend, press, renderApp, settle, type } from '../../../test/renderApp';
 
 const GOAL = 'Daily goal in minutes';
 
@@ -29,6 +29,7 @@ it('saves level, goal and name, and ends on Learn', async () => {
   await press('Continue');
   await type('Display name', '  عمر  ');
   await press('Start learning');
+  await settle();
   expect(screen.getByRole('tab', { name: 'Learn' })).toBeSelected();
   expect(await storedProfile()).toMatchObject({
     level: 'maintaining',
