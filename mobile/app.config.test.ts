@@ -31,6 +31,14 @@ describe('the resolved Expo config', () => {
     expect(JSON.stringify(android.manifest)).toContain('"android:scheme":"ayahgrove"');
   });
 
+  it("raises Android's storage limit to 64 MB", () => {
+    expect(android.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '64',
+    });
+  });
+
   it("lets both platforms follow the phone's theme", () => {
     expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Automatic');
     expect(android.strings.resources.string).toContainEqual(

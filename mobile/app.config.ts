@@ -1,6 +1,7 @@
 // Lets this file import the palette, which is TypeScript.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 import { palettes } from './src/theme/palette';
 
 const { light, dark } = palettes;
@@ -53,4 +54,17 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** AsyncStorage's default of 6 MB on Android would fill after a few months of offline study. */
+const ANDROID_STORAGE_MB = 64;
+
+const withStorageLimit: ConfigPlugin = expoConfig =>
+  withGradleProperties(expoConfig, gradleConfig => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ANDROID_STORAGE_MB),
+    );
+    return gradleConfig;
+  });
+
+export default withStorageLimit(config);
