@@ -2,19 +2,28 @@ import { nextQuestion } from '@ayah-grove/core/lesson';
 import { verseProgress } from '@ayah-grove/core/progress';
 import { expect, onTestFinished, test } from 'vitest';
 import { NOON } from '../../../core/test/study';
+import releasedPartialAnswer from '../../test/fixtures/storage-v1-partial-answer.json' with { type: 'json' };
 import released from '../../test/fixtures/storage-v1.json' with { type: 'json' };
 import { Phone } from '../../test/phone';
 
-// The fixture is what version 1.0.0 wrote. It is never regenerated: a new format adds its own.
-test('what version 1.0.0 stored on a phone opens whole, with no network', async () => {
+// Each fixture is what version 1.0.0 wrote. None is ever regenerated: a new format adds its own.
+function launchFromFixture({ disk, keychain }) {
   const phone = Object.assign(new Phone(undefined, { now: NOON }), {
     network: 'down',
-    disk: new Map(Object.entries(released.disk)),
-    keychain: new Map(Object.entries(released.keychain)),
+    disk: new Map(Object.entries(disk)),
+    keychain: new Map(Object.entries(keychain)),
   });
   onTestFinished(() => phone.kill());
-  await phone.launch();
+  return phone.launch();
+}
 
+test('a partial answer stored by version 1.0.0 is recorded at launch', async () => {
+  const phone = await launchFromFixture(releasedPartialAnswer);
+  expect(phone.learner.progress.mistakes).toMatchObject([{ surah: 103, ayah: 3, wordIndex: 1 }]);
+});
+
+test('what version 1.0.0 stored on a phone opens whole, with no network', async () => {
+  const phone = await launchFromFixture(released);
   expect(phone.ledger.damaged).toBe(false);
   expect(phone.stores.preferences.getState().preferences).toMatchObject({
     theme: 'dark',
