@@ -78,7 +78,11 @@ function free(tokens: Token[], taken: ReadonlySet<string>, start = 0, most = Inf
 
 function ranked(right: Token, tokens: Token[]): Candidate[] {
   const tellsOf = tellsAgainst(right);
-  return tokens.map(token => ({ token, tells: tellsOf(token) })).sort((a, b) => a.tells - b.tells);
+  // A token with the same reading is `right` in another spelling.
+  return tokens
+    .filter(token => token.reading !== right.reading)
+    .map(token => ({ token, tells: tellsOf(token) }))
+    .sort((a, b) => a.tells - b.tells);
 }
 
 /** Looks in the lesson first, then ever further from it, until there are `count` to choose from. */

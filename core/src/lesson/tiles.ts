@@ -21,9 +21,9 @@ function decoysFor(words: Token[], count: number, draft: Draft): Token[] {
   const decoys: Token[] = [];
   const taken = new Set(draft.inView);
   const add = (decoy: Token | undefined): void => {
-    if (!decoy || [...words, ...decoys].some(tile => isSameWord(tile, decoy))) return;
-    decoys.push(decoy);
+    if (!decoy) return;
     taken.add(lettersOf(decoy));
+    if (![...words, ...decoys].some(tile => isSameWord(tile, decoy))) decoys.push(decoy);
   };
 
   for (const target of targets) if (decoys.length < count) add(twinOf(target));

@@ -1,5 +1,4 @@
-import { getVerse, wordsOf } from '../quran';
-import { refOf } from '../quran/structure';
+import { getReadings, wordsOf } from '../quran';
 import { shapeOf, type WordShape } from './wordShape';
 
 /** One word in one place in the Quran. */
@@ -8,6 +7,7 @@ export interface Token {
   verse: number;
   index: number;
   text: string;
+  reading: string;
   role: 'opening' | 'middle' | 'ending';
   shape: WordShape;
 }
@@ -17,7 +17,8 @@ export function tokenAt(verse: number, index: number): Token {
   const text = words[index];
   if (text === undefined) throw new RangeError(`Verse ${verse} has no word ${index}`);
   const role = index === 0 ? 'opening' : index === words.length - 1 ? 'ending' : 'middle';
-  return { verse, index, text, role, shape: shapeOf(text) };
+  const reading = getReadings(verse)[index] ?? '';
+  return { verse, index, text, reading, role, shape: shapeOf(text) };
 }
 
 const byVerse = new Map<number, Token[]>();
@@ -30,7 +31,4 @@ export function tokensOf(verse: number): Token[] {
 
 export const lettersOf = (token: Token): string => token.shape.letters;
 
-export function readingOf({ verse, index }: Token): string {
-  const { surah, ayah } = refOf(verse);
-  return getVerse(surah, ayah).readings[index] ?? '';
-}
+export const readingOf = (token: Token): string => token.reading;

@@ -4,6 +4,7 @@ export { getSurah } from './surahs';
 export { acceptsTyped, typedProblem } from './typed';
 export {
   basmalaOf,
+  getReadings,
   getVerse,
   pausesAfter,
   readingOf,

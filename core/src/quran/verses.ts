@@ -32,7 +32,7 @@ export function getVerse(surah: number, ayah: number): Verse {
       juz: juzOf({ surah, ayah }),
       arabic,
       ...splitVerse(arabic),
-      readings: text.readings[id]?.split('|') ?? [],
+      readings: getReadings(id),
       transliteration: text.transliterations[id] ?? '',
       translation: text.translations[id] ?? '',
     };
@@ -53,12 +53,24 @@ export function wordsOf(id: number): string[] {
   return words;
 }
 
+const readingLists = new Map<number, string[]>();
+
+/** Returns one reading for each word of the verse with this `id`, without parsing its Arabic. */
+export function getReadings(id: number): string[] {
+  let readings = readingLists.get(id);
+  if (!readings) {
+    readings = text.readings[id]?.split('|') ?? [];
+    readingLists.set(id, readings);
+  }
+  return readings;
+}
+
 /** The reading of a word written exactly as in the mushaf. Other text has none. */
 export function readingOf(word: string): string | undefined {
   const id = text.arabic.findIndex(
     (arabic, place) => arabic.includes(word) && wordsOf(place).includes(word),
   );
-  return id < 0 ? undefined : text.readings[id]?.split('|')[wordsOf(id).indexOf(word)];
+  return id < 0 ? undefined : getReadings(id)[wordsOf(id).indexOf(word)];
 }
 
 // Every pause sign but ۙ, which means "do not stop".
