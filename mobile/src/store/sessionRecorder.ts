@@ -13,7 +13,7 @@ import {
 import type { StoreApi } from 'zustand/vanilla';
 import type { Services } from '../services/services';
 import type { LearnerState } from './learnerStore';
-import { sealed, type Study } from './ledger';
+import { sealed, type PartialAnswer, type Study } from './ledger';
 import type { LedgerState } from './ledgerStore';
 
 /** Well inside both the server's limit on answers and the phone's on the size of a value. */
@@ -25,7 +25,9 @@ const UNFINISHED_KEPT = 100;
 /** Writes study into the open session. Each call returns the study as it then stands. */
 export interface SessionRecorder {
   addSeconds(study: Study, seconds: number, endedAgo: number): Study;
-  addAnswer(study: Study, outcome: Outcome, answeredAt: number): Study;
+  addAnswer(study: Study, outcome: Outcome): Study;
+  /** Records the answer at its `markedAt`, in a new session with its `sessionId`. */
+  addPartialAnswer(study: Study, partialAnswer: PartialAnswer): Study;
 }
 
 function withStudy(unfinished: readonly Study[], study: Study): readonly Study[] {
@@ -72,6 +74,24 @@ export function createSessionRecorder(
     return recorded;
   }
 
+  function addAnswerAt(study: Study, outcome: Outcome, answeredAt: number): Study {
+    const { surah, ayah, state } = verseProgress(learner.getState().progress, outcome);
+    const seen = study.before.some(verse => verse.surah === surah && verse.ayah === ayah);
+    const answered: Study = {
+      ...study,
+      run: { ...study.run, outcomes: [...study.run.outcomes, outcome] },
+      before: seen ? study.before : [...study.before, { surah, ayah, state }],
+    };
+    const position = {
+      first: study.run.outcomes.length === 0,
+      last: isRunFinished(answered.run),
+    };
+    update(() => ({ partialAnswer: null }));
+    return record(answered, { from: answeredAt, at: answeredAt }, (session, moment) =>
+      recordAnswer(session, outcome, position, moment),
+    );
+  }
+
   return {
     addSeconds(study, seconds, endedAgo) {
       const at = clock.now() - endedAgo;
@@ -82,22 +102,12 @@ export function createSessionRecorder(
       );
     },
 
-    addAnswer(study, outcome, answeredAt) {
-      const { surah, ayah, state } = verseProgress(learner.getState().progress, outcome);
-      const seen = study.before.some(verse => verse.surah === surah && verse.ayah === ayah);
-      const answered: Study = {
-        ...study,
-        run: { ...study.run, outcomes: [...study.run.outcomes, outcome] },
-        before: seen ? study.before : [...study.before, { surah, ayah, state }],
-      };
-      const position = {
-        first: study.run.outcomes.length === 0,
-        last: isRunFinished(answered.run),
-      };
-      update(() => ({ partialAnswer: null }));
-      return record(answered, { from: answeredAt, at: answeredAt }, (session, moment) =>
-        recordAnswer(session, outcome, position, moment),
-      );
+    addAnswer: (study, outcome) => addAnswerAt(study, outcome, clock.now()),
+
+    addPartialAnswer(study, { outcome, markedAt, sessionId }) {
+      update(sealed);
+      update(() => ({ open: beginSession(sessionId, study.run, markedAt) }));
+      return addAnswerAt(study, outcome, markedAt);
     },
   };
 }

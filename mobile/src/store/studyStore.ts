@@ -1,6 +1,5 @@
 import { isRunFinished, revisionSeconds, type Lesson } from '@ayah-grove/core/lesson';
 import {
-  beginSession,
   lessonsLeft,
   readStopwatch,
   SECOND,
@@ -116,7 +115,7 @@ export function createStudyStore(
         countTime(true);
         const { current } = get();
         if (current?.run.outcomes.length !== position || isRunFinished(current.run)) return;
-        const answered = recorder.addAnswer(current, outcome, clock.now());
+        const answered = recorder.addAnswer(current, outcome);
         set({ current: answered });
         if (isRunFinished(answered.run)) seal();
       },
@@ -131,12 +130,9 @@ export function createStudyStore(
       commitPartialAnswer() {
         const { partialAnswer } = ledger.getState().ledger;
         if (!partialAnswer) return;
-        const { outcome, markedAt, sessionId } = partialAnswer;
         // `current` is null after a restart. Otherwise it is the same run with later active time.
         const study = get().current ?? partialAnswer.study;
-        const open = beginSession(sessionId, study.run, markedAt);
-        ledger.getState().update(previous => ({ ...sealed(previous), open }));
-        set({ current: recorder.addAnswer(study, outcome, markedAt) });
+        set({ current: recorder.addPartialAnswer(study, partialAnswer) });
         seal();
       },
 
